@@ -1,0 +1,68 @@
+import { convertToLatinDigits } from './digits.js';
+
+// White space, zero-width characters and bidirectional controls.
+const INVISIBLE_CHARACTERS = /[\s\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
+const DIACRITICS_AND_TATWEEL = /[\u064B-\u065F\u0670\u0640]/g;
+const LETTER_REPLACEMENTS = {
+  ي: 'ی',
+  ى: 'ی',
+  ئ: 'ی',
+  ك: 'ک',
+  ة: 'ه',
+  ۀ: 'ه',
+  آ: 'ا',
+  أ: 'ا',
+  إ: 'ا',
+  ؤ: 'و',
+};
+const VARIANT_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
+
+const RIGHT_TO_LEFT_MARK = '\u200F';
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
+
+export function removeInvisibleCharacters(text) {
+  return text.replace(INVISIBLE_CHARACTERS, '');
+}
+
+export function isBlank(text) {
+  return removeInvisibleCharacters(text) === '';
+}
+
+/** Counts code points, so that an emoji is one character. */
+export function countCharacters(text) {
+  return [...text].length;
+}
+
+/**
+ * Returns a comparison key that ignores spacing, ZWNJ, diacritics, letter case, Arabic letter
+ * variants and the digit set.
+ */
+export function foldText(text) {
+  return convertToLatinDigits(removeInvisibleCharacters(text))
+    .replace(DIACRITICS_AND_TATWEEL, '')
+    .replace(VARIANT_LETTERS, (letter) => LETTER_REPLACEMENTS[letter])
+    .toLowerCase();
+}
+
+/** Parses a non-negative integer typed in any digit set. Returns null for any other text. */
+export function parseTypedInteger(text) {
+  const digits = foldText(text);
+  return /^\d+$/.test(digits) ? Number(digits) : null;
+}
+
+/** Keeps user text of any direction from reordering the Persian sentence around it. */
+export function isolateText(text) {
+  return `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
+}
+
+/** For phone numbers and addresses, whose groups would otherwise be laid out right to left. */
+export function isolateLeftToRight(text) {
+  return `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
+}
+
+/** Android takes a paragraph's direction from its first strong character; this supplies one. */
+export function markRightToLeft(text) {
+  return `${RIGHT_TO_LEFT_MARK}${text}`;
+}
