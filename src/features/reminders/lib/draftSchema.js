@@ -1,0 +1,59 @@
+// A draft holds the fields of a reminder that the user edits. Each message is an i18next key.
+import * as v from 'valibot';
+import { MINUTES_PER_DAY } from '../../../shared/lib/localDateTime.js';
+import {
+  createIntegerSchema,
+  inputDateTimeSchema,
+  inputJalaliDateSchema,
+} from '../../../shared/lib/schemas.js';
+import { countCharacters, isBlank } from '../../../shared/lib/text.js';
+import { occurrenceLimitSchema, repeatRuleSchema } from '../../recurrence/lib/repeatRuleSchema.js';
+
+export const MAX_TITLE_LENGTH = 100;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_ADVANCE_ALERT_COUNT = 3;
+
+function checkMaxCharacters(maxLength, message) {
+  return v.check((text) => text.length <= maxLength || countCharacters(text) <= maxLength, message);
+}
+
+const requiredString = v.pipe(v.string(), v.nonEmpty());
+
+const contactTagSchema = v.object({
+  id: requiredString,
+  deviceContactId: requiredString,
+  displayName: requiredString,
+  phones: v.array(requiredString),
+  emails: v.array(requiredString),
+});
+
+export const advanceOffsetSchema = createIntegerSchema(
+  5,
+  30 * MINUTES_PER_DAY,
+  'reminders.errors.advanceRange',
+);
+
+export const scheduleSchema = v.object({
+  startAt: inputDateTimeSchema,
+  repeat: v.nullable(repeatRuleSchema),
+  endDate: v.nullable(inputJalaliDateSchema),
+  occurrenceLimit: v.nullable(occurrenceLimitSchema),
+});
+
+export const draftSchema = v.object({
+  title: v.pipe(
+    v.string(),
+    v.trim(),
+    v.check((title) => !isBlank(title), 'reminders.errors.titleBlank'),
+    checkMaxCharacters(MAX_TITLE_LENGTH, 'reminders.errors.titleTooLong'),
+  ),
+  ...scheduleSchema.entries,
+  advanceMinutes: v.pipe(
+    v.array(advanceOffsetSchema),
+    v.maxLength(MAX_ADVANCE_ALERT_COUNT, 'reminders.errors.advanceCount'),
+    v.transform((offsets) => [...new Set(offsets)].sort((first, second) => first - second)),
+  ),
+  melodyId: requiredString,
+  note: v.pipe(v.string(), checkMaxCharacters(MAX_NOTE_LENGTH, 'reminders.errors.noteTooLong')),
+  contactTags: v.array(contactTagSchema),
+});

@@ -1,0 +1,47 @@
+// `acknowledgedAt` is a local date-time, like the occurrences that it is compared with, so an
+// answered occurrence stays answered in another time zone. `snoozedUntil` is an instant, and is
+// cleared when its snooze is answered. `now` is a reading from `readClock`.
+import { findLatestOccurrence } from '../../features/recurrence/lib/occurrences.js';
+import { convertToLocalDateTime } from '../../shared/lib/instant.js';
+import { addLocalMinutes, MINUTES_PER_HOUR } from '../../shared/lib/localDateTime.js';
+
+export const SNOOZE_MINUTES = 10;
+
+const MAX_ZONE_DIFFERENCE_MINUTES = 26 * MINUTES_PER_HOUR;
+
+function hasDueSnooze({ snoozedUntil }, instant) {
+  return snoozedUntil !== null && snoozedUntil <= instant;
+}
+
+/**
+ * Returns the unanswered `{ kind, dueAt }` that makes `reminder` overdue, or null. `kind` is
+ * `occurrence` or `snooze`, whichever fell due last, and `dueAt` is a local date-time.
+ */
+export function findOverdueAlert(reminder, now) {
+  if (reminder.status === 'paused') return null;
+  const occurrence = findLatestOccurrence(reminder, now.localDateTime);
+  const isOccurrenceUnanswered = occurrence !== null && occurrence > reminder.acknowledgedAt;
+  if (hasDueSnooze(reminder, now.instant)) {
+    const dueAt = convertToLocalDateTime(reminder.snoozedUntil);
+    if (!isOccurrenceUnanswered || dueAt > occurrence) return { kind: 'snooze', dueAt };
+  }
+  return isOccurrenceUnanswered ? { kind: 'occurrence', dueAt: occurrence } : null;
+}
+
+/** Returns `reminder` with everything due up to `now` answered. A later snooze stays. */
+export function applyAcknowledgement(reminder, now) {
+  // Travelling west leaves `acknowledgedAt` a few hours ahead; a wrong clock can leave it further.
+  const isAheadByTravel =
+    reminder.acknowledgedAt > now.localDateTime &&
+    reminder.acknowledgedAt <= addLocalMinutes(now.localDateTime, MAX_ZONE_DIFFERENCE_MINUTES);
+  return {
+    ...reminder,
+    acknowledgedAt: isAheadByTravel ? reminder.acknowledgedAt : now.localDateTime,
+    snoozedUntil: hasDueSnooze(reminder, now.instant) ? null : reminder.snoozedUntil,
+  };
+}
+
+/** Returns `reminder` answered and snoozed until the instant `snoozedUntil`. */
+export function applySnooze(reminder, snoozedUntil, now) {
+  return { ...applyAcknowledgement(reminder, now), snoozedUntil };
+}
