@@ -2,7 +2,7 @@
 // answered occurrence stays answered in another time zone. `snoozedUntil` is an instant, and is
 // cleared when its snooze is answered. `now` is a reading from `readClock`.
 import { findLatestOccurrence } from '../../features/recurrence/lib/occurrences.js';
-import { convertToLocalDateTime } from '../../shared/lib/instant.js';
+import { addInstantMinutes, convertToLocalDateTime } from '../../shared/lib/instant.js';
 import { addLocalMinutes, MINUTES_PER_HOUR } from '../../shared/lib/localDateTime.js';
 
 export const SNOOZE_MINUTES = 10;
@@ -44,4 +44,19 @@ export function applyAcknowledgement(reminder, now) {
 /** Returns `reminder` answered and snoozed until the instant `snoozedUntil`. */
 export function applySnooze(reminder, snoozedUntil, now) {
   return { ...applyAcknowledgement(reminder, now), snoozedUntil };
+}
+
+/**
+ * Returns `reminder` after `action` on the notification of `alertRow`. A notification can stay in
+ * the tray for days, so it answers only what was due up to its own time.
+ */
+export function applyResponse(reminder, { action, alertRow, now }) {
+  const dueAt = alertRow.localFireAt ?? convertToLocalDateTime(alertRow.fireAt);
+  const answeredReminder = {
+    ...reminder,
+    acknowledgedAt: dueAt > reminder.acknowledgedAt ? dueAt : reminder.acknowledgedAt,
+    snoozedUntil: hasDueSnooze(reminder, alertRow.fireAt) ? null : reminder.snoozedUntil,
+  };
+  if (action !== 'snooze' || reminder.status === 'paused') return answeredReminder;
+  return { ...answeredReminder, snoozedUntil: addInstantMinutes(now.instant, SNOOZE_MINUTES) };
 }

@@ -39,6 +39,7 @@ export const MIGRATIONS = [
     kind TEXT NOT NULL CHECK (kind IN ('occurrence', 'advance', 'snooze')),
     fire_at TEXT NOT NULL,
     occurrence TEXT,
+    local_fire_at TEXT,
     answered_at TEXT
   );
 

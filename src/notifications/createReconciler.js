@@ -1,0 +1,90 @@
+import { Mutex } from 'async-mutex';
+import { createPendingAlertWriter } from './createPendingAlertWriter.js';
+import { getLocalKey, indexByNotificationId } from './lib/alert.js';
+import { buildAlertLabels } from './lib/alertContent.js';
+import { buildAlertPlan } from './lib/alertPlan.js';
+import { readAlertState, recordAlerts, refreshDerivedFields } from './transactions.js';
+
+/** Keeps the OS's pending alerts equal to those that the database implies. */
+export function createReconciler({
+  services,
+  database,
+  statusStore,
+  runOperation,
+  onRemindersChanged,
+}) {
+  const { alertScheduler, notifications, clock } = services;
+  const schedulerMutex = new Mutex();
+  const writer = createPendingAlertWriter(services);
+  let queuedReconcile = null;
+  let configuredDigitStyle = null;
+
+  async function configureAlerts(settings) {
+    if (configuredDigitStyle === settings.digitStyle) return;
+    await notifications.configureAlerts(buildAlertLabels(settings));
+    configuredDigitStyle = settings.digitStyle;
+  }
+
+  async function applyPlan(
+    { expectedAlerts, unexpectedAlerts },
+    { pendingAlerts, alertRows, now },
+  ) {
+    const uncancelledById = indexByNotificationId(await writer.cancelAlerts(unexpectedAlerts));
+    const uncancelledRows = alertRows.filter((row) => uncancelledById.has(row.notificationId));
+    // An uncancelled alert from another zone will still ring, so its replacement must wait.
+    const uncancelledKeys = new Set(uncancelledRows.map(getLocalKey));
+    const alerts = expectedAlerts.filter((alert) => !uncancelledKeys.has(getLocalKey(alert)));
+    const remainingAlerts = pendingAlerts.filter(
+      (alert) => !unexpectedAlerts.includes(alert) || uncancelledById.has(alert.notificationId),
+    );
+    await runOperation('recordAlerts', () =>
+      recordAlerts(database, { alerts: [...alerts, ...uncancelledRows], alertRows, now }),
+    );
+    await writer.scheduleAlerts(alerts, remainingAlerts);
+  }
+
+  // Each write is an operation of its own, so that a full disk does not stop the refill.
+  async function performReconcile() {
+    const pendingAlerts = await alertScheduler.pending();
+    const state = { pendingAlerts, ...(await readAlertState(database, clock)) };
+    await runOperation('refreshDerivedFields', async () => {
+      const changedIds = await refreshDerivedFields(database, { ...state, clock });
+      if (changedIds.length > 0) await onRemindersChanged(changedIds);
+    });
+    await runOperation('configureAlerts', () => configureAlerts(state.settings));
+    const plan = buildAlertPlan(state);
+    await applyPlan(plan, state);
+    statusStore.setState(plan.windowStatus);
+  }
+
+  /** Calls that arrive while a reconcile is queued share it, because it has read nothing yet. */
+  function reconcileAlerts() {
+    queuedReconcile ??= runOperation('reconcileAlerts', () =>
+      schedulerMutex.runExclusive(() => {
+        queuedReconcile = null;
+        return performReconcile();
+      }),
+    );
+    return queuedReconcile;
+  }
+
+  return {
+    reconcileAlerts,
+    configureAlerts,
+
+    cancelReminderAlerts: (reminderId) =>
+      runOperation('cancelReminderAlerts', () =>
+        schedulerMutex.runExclusive(() => alertScheduler.cancelAll(reminderId)),
+      ),
+
+    handleReceivedAlert({ notificationId }) {
+      writer.markReceived(notificationId);
+      return reconcileAlerts();
+    },
+
+    async rescheduleWindow() {
+      await schedulerMutex.runExclusive(writer.invalidateArmedAlerts);
+      await reconcileAlerts();
+    },
+  };
+}

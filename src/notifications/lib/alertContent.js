@@ -1,0 +1,71 @@
+import { replaceChipsWithNames } from '../../features/contacts/lib/noteChips.js';
+import { MELODIES, resolveMelody } from '../../features/melodies/lib/melodies.js';
+import { describeOccurrenceNumber } from '../../features/recurrence/lib/scheduleSummary.js';
+import { formatDateTime, formatDuration, joinClauses } from '../../shared/i18n/formatters.js';
+import { getTranslator } from '../../shared/i18n/i18n.js';
+import { convertToLocalDateTime } from '../../shared/lib/instant.js';
+import { getMinuteNumber } from '../../shared/lib/localDateTime.js';
+import { isBlank, isolateText } from '../../shared/lib/text.js';
+import { SNOOZE_MINUTES } from './acknowledgement.js';
+
+const LATIN_LETTER = /[A-Za-z]/;
+
+function formatTitle({ kind, occurrence, localFireAt }, { title }, t) {
+  if (kind !== 'advance') return title;
+  return t('alerts.advanceTitle', {
+    duration: formatDuration(getMinuteNumber(occurrence) - getMinuteNumber(localFireAt), t),
+    title: LATIN_LETTER.test(title) ? isolateText(title) : title,
+  });
+}
+
+function formatTimeLine({ kind, occurrence, fireAt }, reminder, t) {
+  const clauses =
+    kind === 'snooze'
+      ? [formatDateTime(convertToLocalDateTime(fireAt), t), t('alerts.snoozed')]
+      : [formatDateTime(occurrence, t), describeOccurrenceNumber(reminder, occurrence, t)];
+  return joinClauses(clauses, t);
+}
+
+function findFirstNoteLine({ note, contactTags }) {
+  return replaceChipsWithNames(note, contactTags)
+    .split(/\r?\n/)
+    .find((line) => !isBlank(line));
+}
+
+/** Returns the `{ kind, title, body, melodyId }` that `alertScheduler.schedule` takes. */
+export function buildAlertContent(alert, reminder, settings) {
+  const t = getTranslator(settings.digitStyle);
+  const bodyLines = [
+    formatTimeLine(alert, reminder, t),
+    findFirstNoteLine(reminder),
+    alert.hasRefillNotice && t('alerts.refillNotice'),
+  ];
+  return {
+    kind: alert.kind,
+    title: formatTitle(alert, reminder, t),
+    body: bodyLines.filter(Boolean).join('\n'),
+    melodyId: resolveMelody(reminder.melodyId, settings).id,
+  };
+}
+
+export function buildTestContent(settings) {
+  const t = getTranslator(settings.digitStyle);
+  return {
+    title: t('alerts.test.title'),
+    body: t('alerts.test.body'),
+    melodyId: resolveMelody(settings.defaultMelodyId, settings).id,
+  };
+}
+
+/** Returns the action titles and channel names that `notifications.configureAlerts` takes. */
+export function buildAlertLabels(settings) {
+  const t = getTranslator(settings.digitStyle);
+  return {
+    snoozeTitle: t('alerts.actions.snooze', { minutes: SNOOZE_MINUTES }),
+    doneTitle: t('alerts.actions.done'),
+    channels: MELODIES.map(({ id, nameFa }) => ({
+      melodyId: id,
+      name: t('alerts.channelName', { melody: nameFa }),
+    })),
+  };
+}
