@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { LAUNCHER_SILHOUETTE, STATUS_BAR_SILHOUETTE } from './silhouettes.mjs';
+import { LAUNCHER_MASCOT, LAUNCHER_SILHOUETTE, STATUS_BAR_SILHOUETTE } from './iconMascots.mjs';
 
 const ASSET_DIRECTORY = new URL('../../src/shared/assets/', import.meta.url);
 const CANVAS_SIZE = 1024;
@@ -7,7 +7,7 @@ const CANVAS_CENTER = CANVAS_SIZE / 2;
 const RINGING_ROTATION = -8;
 
 // Android's safe zone is a circle of 66 dp on a 108 dp layer: a radius of 313 on this canvas.
-const ADAPTIVE_LAYOUT = { centerY: 512, scale: 3.15, rotation: RINGING_ROTATION };
+const ADAPTIVE_LAYOUT = { centerY: 504, scale: 3.15, rotation: RINGING_ROTATION };
 
 function readDataUrl(assetPath, mediaType) {
   return `data:${mediaType};base64,${readFileSync(new URL(assetPath, ASSET_DIRECTORY), 'base64')}`;
@@ -26,7 +26,7 @@ function positionMascot(markup, { centerY, scale, rotation = 0 }) {
 }
 
 function drawStoreIcon() {
-  const layout = { centerY: 508, scale: 4.85, rotation: RINGING_ROTATION };
+  const layout = { centerY: 504, scale: 4.9, rotation: RINGING_ROTATION };
   return `
     <linearGradient id="background" x2="0" y2="1">
       <stop stop-color="#FFF9F4"/>
@@ -36,7 +36,7 @@ function drawStoreIcon() {
       <feDropShadow dy="18" stdDeviation="20" flood-color="#C22340" flood-opacity="0.22"/>
     </filter>
     <rect width="100%" height="100%" fill="url(#background)"/>
-    <g filter="url(#shadow)">${positionMascot(drawMascot('ringing'), layout)}</g>`;
+    <g filter="url(#shadow)">${positionMascot(LAUNCHER_MASCOT, layout)}</g>`;
 }
 
 /** Android 12 masks the 200 dp image with a 192 dp circle: a radius of 491 on this canvas. */
@@ -56,7 +56,7 @@ function createImage(fileName, markup, { size = CANVAS_SIZE, isOpaque = false } 
 
 export const IMAGES = [
   createImage('icon.png', drawStoreIcon(), { isOpaque: true }),
-  createImage('adaptive-foreground.png', positionMascot(drawMascot('ringing'), ADAPTIVE_LAYOUT)),
+  createImage('adaptive-foreground.png', positionMascot(LAUNCHER_MASCOT, ADAPTIVE_LAYOUT)),
   createImage('adaptive-monochrome.png', positionMascot(LAUNCHER_SILHOUETTE, ADAPTIVE_LAYOUT)),
   createImage(
     'notification-icon.png',
