@@ -91,8 +91,8 @@ export const BELL = {
 export const CELESTA = {
   attackSeconds: 0.006,
   partials: [
-    { ratio: 1, gain: 0.85, decaySeconds: 0.7 },
-    { ratio: 1.002, gain: 0.15, decaySeconds: 0.7 },
+    { ratio: 1, gain: 0.85, decaySeconds: 0.5 },
+    { ratio: 1.002, gain: 0.15, decaySeconds: 0.5 },
     { ratio: 2, gain: 0.2, decaySeconds: 0.4 },
     { ratio: 4, gain: 0.12, decaySeconds: 0.16 },
   ],

@@ -71,7 +71,7 @@ const rain = {
 const dawn = {
   durationSeconds: 11,
   stepSeconds: 0.18,
-  crescendo: { startDb: -14, durationSeconds: 8 },
+  crescendo: { startDb: -12, durationSeconds: 6.5 },
   room: { reverbSeconds: 1.7, wetGain: 0.3 },
   parts: [
     {

@@ -8,13 +8,20 @@ const LEADING_SILENCE_SECONDS = 0.04;
 const MAX_PARTIAL_FREQUENCY = SAMPLE_RATE * 0.43;
 // After 12 time constants, a partial is below the smallest 16-bit value.
 const DECAY_TIME_CONSTANT_COUNT = 12;
+const RELEASE_SECONDS = 0.015;
+// A strike damps the earlier ones within a semitone, which would beat harshly against it.
+const DAMPING_INTERVAL_CENTS = 110;
 
-/** Adds `partial` to `output`. The next strike of its pitch, at `restrikeSeconds`, damps it. */
-function mixPartial(output, partial, { startSeconds, restrikeSeconds, attackSeconds }) {
+function isDampedBy(strike, laterStrike) {
+  const intervalCents = 1200 * Math.log2(laterStrike.frequency / strike.frequency);
+  return Math.abs(intervalCents) < DAMPING_INTERVAL_CENTS;
+}
+
+function mixPartial(output, partial, { startSeconds, noteOffSeconds, attackSeconds }) {
   const { frequency, phase, gain, decaySeconds } = partial;
   const endSeconds = Math.min(
     startSeconds + decaySeconds * DECAY_TIME_CONSTANT_COUNT,
-    restrikeSeconds + attackSeconds,
+    noteOffSeconds + RELEASE_SECONDS,
   );
   const endIndex = Math.min(convertToSampleCount(endSeconds), output.length);
   for (let index = convertToSampleCount(startSeconds); index < endIndex; index += 1) {
@@ -22,7 +29,7 @@ function mixPartial(output, partial, { startSeconds, restrikeSeconds, attackSeco
     const elapsedSeconds = seconds - startSeconds;
     const attack = getFadeGain(elapsedSeconds / attackSeconds);
     const decay = Math.exp(-elapsedSeconds / decaySeconds);
-    const release = 1 - getFadeGain((seconds - restrikeSeconds) / attackSeconds);
+    const release = 1 - getFadeGain((seconds - noteOffSeconds) / RELEASE_SECONDS);
     const amplitude = gain * attack * decay * release;
     output[index] += amplitude * Math.sin(2 * Math.PI * frequency * elapsedSeconds + phase);
   }
@@ -44,10 +51,10 @@ function getStrikePartials({ instrument, gain }, { frequency, velocity }) {
 function mixPart(output, part, stepSeconds) {
   const strikes = parseBars(part.bars).flatMap((note) => createStrikes(note, stepSeconds));
   for (const [index, strike] of strikes.entries()) {
-    const restrike = strikes.slice(index + 1).find((next) => next.frequency === strike.frequency);
+    const dampingStrike = strikes.slice(index + 1).find((next) => isDampedBy(strike, next));
     const timing = {
       startSeconds: strike.startSeconds,
-      restrikeSeconds: restrike?.startSeconds ?? Infinity,
+      noteOffSeconds: dampingStrike?.startSeconds ?? Infinity,
       attackSeconds: part.instrument.attackSeconds,
     };
     for (const partial of getStrikePartials(part, strike)) mixPartial(output, partial, timing);
