@@ -1,0 +1,47 @@
+import * as v from 'valibot';
+import {
+  getDayNumber,
+  getMinuteNumber,
+  MINUTES_PER_HOUR,
+} from '../../../../shared/lib/localDateTime.js';
+import { scheduleSchema } from '../draftSchema.js';
+import { selectClusters } from './clusterSelection.js';
+import { hasRepeat } from './fields.js';
+import { normalizeWords } from './normalizer.js';
+import { scanPhrases } from './phraseScanner.js';
+import { resolveOneOff } from './resolvers/oneOff.js';
+import { resolveRepeating } from './resolvers/repeating.js';
+import { extractTitle } from './title.js';
+import { tokenizeWords } from './tokenizer.js';
+
+export const MAX_PARSED_TEXT_LENGTH = 300;
+
+const EMPTY_SCHEDULE = { startAt: null, repeat: null, endDate: null, occurrenceLimit: null };
+
+function resolveSchedule(fields, { now, defaultHour, defaultMinute }) {
+  if (fields.isUnsupported) return null;
+  const context = {
+    now,
+    nowMinute: getMinuteNumber(now),
+    today: getDayNumber(now),
+    defaultTime: defaultHour * MINUTES_PER_HOUR + defaultMinute,
+  };
+  const schedule = hasRepeat(fields)
+    ? resolveRepeating(fields, context)
+    : resolveOneOff(fields, context);
+  return schedule && v.is(scheduleSchema, schedule) ? schedule : null;
+}
+
+/**
+ * Reads a Persian date, time and repeat out of `text`; `now` is a local date-time. Returns
+ * `{ title, startAt, repeat, endDate, occurrenceLimit }`, with null for what the text does not give.
+ * With no reading, `startAt` is null and `title` is the trimmed text. See docs/quick-add.md.
+ */
+export function parseReminderText(text, options) {
+  const unparsedResult = { title: text.trim(), ...EMPTY_SCHEDULE };
+  if (text.length > MAX_PARSED_TEXT_LENGTH) return unparsedResult;
+  const tokens = tokenizeWords(normalizeWords(text));
+  const { clusters, fields } = selectClusters(tokens, scanPhrases(tokens));
+  const schedule = resolveSchedule(fields, options);
+  return schedule ? { title: extractTitle(text, tokens, clusters), ...schedule } : unparsedResult;
+}
