@@ -46,18 +46,15 @@ function isAdjectiveRepeat(context) {
   return hasBound || (unit === 'day' && hasTime(siblingFields));
 }
 
-function isBesideMonthlyRepeat({ siblingFields }) {
-  return siblingFields.frequency?.unit === 'month';
-}
-
 /** «پنجم هر ماه», «پونزدهم ساعت ۵», but not «کلاس پنجم ساعت ۵» */
 function isMonthDay(context) {
   const { cluster, previousPhrase, siblingFields, otherFields } = context;
   if (siblingFields.day !== undefined || siblingFields.ordinal) return false;
-  if (isBesideMonthlyRepeat(context)) return true;
+  if (siblingFields.frequency?.unit === 'month') return true;
   if (previousPhrase?.fields.monthOffset !== undefined) return true;
   const isFirst = cluster.isLeading && !previousPhrase;
-  return isFirst && hasTime(siblingFields) && !hasDate(otherFields) && !hasRepeat(otherFields);
+  const isMarked = hasTime(siblingFields) || cluster.endsWithTerm('ordinalSuffix');
+  return isFirst && isMarked && !hasDate(otherFields) && !hasRepeat(otherFields);
 }
 
 /** «به مدت ده روز» with a repeat, but not «هر روز پیاده‌روی به مدت نیم ساعت» */
@@ -84,9 +81,9 @@ const AMBIGUITY_RULES = {
   end: isRepeatEnd,
   fraction: ({ siblingFields }) => hasTime(siblingFields) && !hasDate(siblingFields),
   monthDay: isMonthDay,
-  monthlyPattern: isBesideMonthlyRepeat,
   number: ({ previousPhrase, otherFields }) => Boolean(previousPhrase) && !otherFields.clock,
   repeatModifier: ({ otherFields }) => hasRepeat(otherFields),
+  repeatPattern: ({ siblingFields }) => hasRepeat(siblingFields),
 };
 
 /** Returns the phrases of `clusters` that are unambiguous or pass their rule. */

@@ -22,8 +22,19 @@ function isTitleReference(cluster) {
   if (cluster.fields.isRequest || hasRepeat(cluster.fields)) return false;
   return (
     cluster.isAfterTerm('relation') ||
-    cluster.isBeforeTerm('pastSuffix') ||
+    cluster.isBeforeTerm('pastTime') ||
+    (!hasDate(cluster.fields) && cluster.isAfterTerm('pastTime')) ||
     (!cluster.isLeading && cluster.isBeforeTerm('objectMarker'))
+  );
+}
+
+/** Tests for a date word that starts the name of a work: «کتاب سه‌شنبه‌ها با موری». */
+function isInWorkName(cluster) {
+  const { phrases, fields, isTrailing } = cluster;
+  const isDateWord =
+    phrases.length === 1 && !fields.clock && !fields.minuteOffset && !fields.frequency;
+  return (
+    isDateWord && !isTrailing && cluster.isAfterTerm('mediaNoun') && !cluster.isBeforeTerm('verb')
   );
 }
 
@@ -47,7 +58,7 @@ function canCombine(selectedFields, fields) {
  */
 export function selectClusters(tokens, phrases) {
   const candidates = buildUnambiguousClusters(tokens, phrases).filter(
-    (cluster) => !isTitleReference(cluster),
+    (cluster) => !isTitleReference(cluster) && !isInWorkName(cluster),
   );
   const isAtEdge = ({ isLeading, isTrailing }) => isLeading || isTrailing;
   const innerClusters = candidates.filter((cluster) => !isAtEdge(cluster));

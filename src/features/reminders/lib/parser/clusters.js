@@ -27,6 +27,7 @@ function createCluster(tokens, phrases) {
     isLeading: isClauseEdge(tokens[startIndex - 1]),
     isTrailing: isClauseEdge(tokens[endIndex]),
     isAfterTerm: (category) => new TokenCursor(tokens, startIndex).isAfterTerm(category),
+    endsWithTerm: (category) => new TokenCursor(tokens, endIndex - 1).hasTerm(category),
     isBeforeTerm: (category) => new TokenCursor(tokens, endIndex).hasTerm(category),
   };
 }

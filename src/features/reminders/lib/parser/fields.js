@@ -21,8 +21,10 @@ export function hasTime(fields) {
   return Boolean(fields.clock || fields.dayPart || fields.minuteOffset);
 }
 
+/** Several weekdays with a time, as «شنبه و دوشنبه ساعت ۵», are a weekly timetable. */
 export function hasRepeat(fields) {
-  return Boolean(fields.frequency || fields.isRecurring);
+  const isTimetable = fields.weekdays?.length > 1 && hasTime(fields);
+  return Boolean(fields.frequency || fields.isRecurring || isTimetable);
 }
 
 /** Returns the unit in which the date recurs: `week` for «شنبه». Null for a date like «فردا». */

@@ -14,11 +14,18 @@ import {
 } from './matchers/weekdays.js';
 import { COMMEMORATIVE_DATES } from './vocabulary/contextTerms.js';
 
+const COLON = /^:$/;
 const NUMERAL = /^\d/;
+
+/** «یادآوری:» */
+function matchRequestLabel(cursor) {
+  return cursor.readTerm('reminderNoun') && cursor.readPattern(COLON);
+}
 
 /** «لطفاً», «بهم یادآوری کن» */
 function matchRequest(cursor) {
   if (cursor.readTerm('courtesy')) return { isRequest: true };
+  if (cursor.tryMatch(matchRequestLabel)) return { isRequest: true };
   if (cursor.readTerm('requestPrefix')) return matchRequest(cursor);
   return cursor.readTerm('request') && { isRequest: true };
 }
@@ -71,9 +78,14 @@ function isProperName(cursor, fields) {
 /** Matches a fixed name, or the number in «پلاک ۱۲». */
 function matchTitleWords(cursor) {
   if (cursor.hasTerm('fixedName')) return cursor.readTerm('fixedName');
-  if (!cursor.isAfterTerm('numberedNoun')) return null;
+  const isSpelledWeekday = cursor.hasTerm('weekday') && cursor.startsTerm('cardinal');
+  if (!cursor.isAfterTerm('numberedNoun') || isSpelledWeekday) return null;
   const number = cursor.matchFirst([matchOrdinal, matchCardinal]) ?? cursor.readPattern(NUMERAL);
-  return cursor.isAtWordBoundary() && !cursor.hasTerm('jalaliMonth') ? number : null;
+  const startsPhrase =
+    cursor.hasTerm('jalaliMonth') ||
+    cursor.startsTerm('every') ||
+    (cursor.hasTerm('unit') && !cursor.hasTerm('hourNoun'));
+  return cursor.isAtWordBoundary() && !startsPhrase ? number : null;
 }
 
 function canStartPhrase({ isWordStart, terms, text }) {

@@ -1,9 +1,9 @@
 import { FRIDAY } from '../../../../../shared/lib/dayNumber.js';
 import { matchDate, matchNamedMonth } from './dates.js';
-import { matchCardinal } from './numbers.js';
+import { matchCardinal, matchOrdinal } from './numbers.js';
 import { matchDuration, matchNextMarker } from './offsets.js';
 import { matchClockTime } from './times.js';
-import { matchWeekdayName } from './weekdays.js';
+import { matchWeekdayList, matchWeekdayName } from './weekdays.js';
 
 function matchCompleteDate(cursor) {
   const date = matchDate(cursor);
@@ -28,7 +28,7 @@ function matchNow(cursor) {
 /** «بهمن» in «از بهمن», which may also be a person */
 function matchStartMonth(cursor) {
   const month = matchNamedMonth(cursor);
-  return month && { start: { ...month, day: 1 }, ambiguity: 'monthlyPattern' };
+  return month && { start: { ...month, day: 1 }, ambiguity: 'repeatPattern' };
 }
 
 function matchStartDate(cursor) {
@@ -37,10 +37,27 @@ function matchStartDate(cursor) {
   return date.dayPart ? { start: date, dayPart: date.dayPart } : { start: date };
 }
 
+/** «۱ تا ۱۵ بهمن» */
+function matchDayRange(cursor) {
+  const day = cursor.matchFirst([matchOrdinal, matchCardinal]);
+  const end = day ? matchEndDate(cursor) : null;
+  return end?.date.month ? { start: { ...end.date, day }, end, ambiguity: 'end' } : null;
+}
+
+/** «شنبه تا چهارشنبه» in «هر هفته از شنبه تا چهارشنبه» */
+function matchWeekdayRange(cursor) {
+  const fields = matchWeekdayList(cursor);
+  return fields?.weekdays.length > 1 ? fields : null;
+}
+
 /** «از فردا», «از ساعت ۱۸», «از اول بهمن به بعد» */
 export function matchStart(cursor) {
+  const isAfterRepeatUnit = cursor.isAfterTerm('dayNoun') || cursor.isAfterTerm('weekNoun');
   if (!cursor.readTerm('from')) return null;
-  const fields = cursor.matchFirst([matchNow, matchStartDate, matchClockTime, matchStartMonth]);
+  const weekdayRange = isAfterRepeatUnit ? cursor.tryMatch(matchWeekdayRange) : null;
+  const fields =
+    weekdayRange ??
+    cursor.matchFirst([matchNow, matchDayRange, matchStartDate, matchClockTime, matchStartMonth]);
   cursor.readTerm('onward');
   return fields;
 }

@@ -127,7 +127,7 @@ function matchOrdinalThenWeekday(cursor) {
   const ordinal = cursor.readTerm('weekdayOrdinal');
   const weekday = ordinal && matchWeekdayName(cursor);
   if (weekday === null) return null;
-  const month = readMonthReference(cursor, ordinal) ?? { ambiguity: 'monthlyPattern' };
+  const month = readMonthReference(cursor, ordinal) ?? { ambiguity: 'repeatPattern' };
   return { ordinal, weekdays: [weekday], ...month };
 }
 

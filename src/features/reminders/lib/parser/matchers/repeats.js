@@ -4,6 +4,8 @@ import { matchAddedHalf, matchAmount, matchCardinal } from './numbers.js';
 import { createDayPartFields } from './times.js';
 import { matchWeekdayEve, matchWeekdayList, matchWeekdayName } from './weekdays.js';
 
+const MONTHS_PER_SEASON = 3;
+
 function createFrequencyFields(unit, interval = 1) {
   return { frequency: { unit, interval } };
 }
@@ -43,8 +45,9 @@ function matchAllWeekdays(cursor) {
 function matchEveryInterval(cursor) {
   const unit = cursor.readTerm('everyUnit');
   if (unit) return createFrequencyFields(unit);
-  if (!cursor.readTerm('every')) return null;
-  const fields = readFrequencyUnit(cursor, matchAmount(cursor) ?? 1);
+  const fields = cursor.readTerm('everySeason')
+    ? createFrequencyFields('month', MONTHS_PER_SEASON)
+    : cursor.readTerm('every') && readFrequencyUnit(cursor, matchAmount(cursor) ?? 1);
   cursor.readTerm('once');
   return fields;
 }

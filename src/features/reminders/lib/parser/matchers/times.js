@@ -102,6 +102,7 @@ function readClockDayPart(cursor, { hour }, canStartRange) {
 
 /** «ساعت ۵», «۱۹:۴۵», «۷ صبح», «یه ربع به شیش» */
 export function matchClockTime(cursor) {
+  const isWordStart = cursor.isAtWordBoundary();
   const isAfterLodging = cursor.isAfterTerm('lodgingNoun');
   cursor.readTerm('timeQualifier');
   const hasHourNoun = cursor.readTerm('hourNoun');
@@ -120,8 +121,9 @@ export function matchClockTime(cursor) {
     if (isNearLodging || clock.hour <= MAX_NIGHT_COUNT) return { clock, ambiguity: 'number' };
   }
   if (clock.dayPart) return { clock };
+  if (cursor.hasTerm('tonight')) return { clock, ambiguity: 'attribute' };
   const isPlausible = clock.minute === 0 ? cursor.isAtEnd() : !cursor.hasTerm('unit');
-  return isPlausible ? { clock, ambiguity: 'number' } : null;
+  return isWordStart && isPlausible ? { clock, ambiguity: 'number' } : null;
 }
 
 /** Midnight is a night with another default hour, so that «امشب نیمه‌شب» has no conflict. */

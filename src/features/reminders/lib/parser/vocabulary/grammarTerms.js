@@ -4,6 +4,7 @@ export const GRAMMAR_TERMS = {
   pluralOf: 'های',
   hourNoun: 'ساعت، ساعتای، ساعت های',
   dayNoun: 'روز',
+  weekNoun: 'هفته',
   daysOf: 'روز های، روزای',
   dateNoun: 'تاریخ، به تاریخ، مورخ، مورخه',
   timeQualifier: 'راس، سر، حدود، حدودا، حدودای، حوالی، طرفای، نزدیکای، دقیقا، تقریبا',
@@ -27,6 +28,7 @@ export const GRAMMAR_TERMS = {
     ['month', 'هر ماهه، همه ماهه'],
     ['year', 'هر ساله، همه ساله'],
   ],
+  everySeason: 'هر فصل',
   perUnit: [
     ['hour', 'ساعتی'],
     ['day', 'روزی'],
