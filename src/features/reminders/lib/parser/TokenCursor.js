@@ -39,6 +39,13 @@ export class TokenCursor {
     return term.value;
   }
 
+  /** Consumes an integer written in digits. Returns its value. */
+  readInteger() {
+    const integer = this.tokens[this.index]?.integer ?? null;
+    if (integer !== null) this.index += 1;
+    return integer;
+  }
+
   /** Consumes one token that matches `pattern`. Returns the match. */
   readPattern(pattern) {
     const match = this.isAtEnd() ? null : pattern.exec(this.tokens[this.index].text);

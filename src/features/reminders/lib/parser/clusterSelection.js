@@ -52,6 +52,12 @@ function canCombine(selectedFields, fields) {
   return getFrequency(selectedFields).unit === getPatternUnit(fields);
 }
 
+/** Tests for a time whose only date is a deadline in the title: «تا فردا ساعت ۵». */
+function isDeadlineTime(fields, phrases) {
+  const hasOwnDate = hasDate(fields) || hasRepeat(fields) || fields.start !== undefined;
+  return !hasOwnDate && phrases.some((phrase) => phrase.fields.end?.date);
+}
+
 /**
  * Chooses the clusters that state the schedule; the others stay in the title. A cluster at an edge
  * of the text takes precedence over one inside it. Returns `{ clusters, fields }`.
@@ -69,5 +75,6 @@ export function selectClusters(tokens, phrases) {
     selectedClusters.add(cluster);
     Object.assign(fields, cluster.fields);
   }
+  if (isDeadlineTime(fields, phrases)) return { clusters: [], fields: {} };
   return { clusters: candidates.filter((cluster) => selectedClusters.has(cluster)), fields };
 }

@@ -44,12 +44,10 @@ export function hasConflict(first, second) {
 
 /** Merges the fields of `phrases`. Two values for one field make the result unsupported. */
 export function mergePhraseFields(phrases) {
-  return phrases.reduce(
-    (merged, { fields }) => ({
-      ...merged,
-      ...fields,
-      ...(hasConflict(merged, fields) && UNSUPPORTED),
-    }),
-    {},
-  );
+  const mergedFields = {};
+  for (const { fields } of phrases) {
+    if (hasConflict(mergedFields, fields)) mergedFields.isUnsupported = true;
+    Object.assign(mergedFields, fields);
+  }
+  return mergedFields;
 }

@@ -16,6 +16,8 @@ import { tokenizeWords } from './tokenizer.js';
 
 export const MAX_PARSED_TEXT_LENGTH = 300;
 
+// No single schedule needs more phrases, and selecting among them takes quadratic time.
+const MAX_PHRASE_COUNT = 12;
 const EMPTY_SCHEDULE = { startAt: null, repeat: null, endDate: null, occurrenceLimit: null };
 
 function resolveSchedule(fields, { now, defaultHour, defaultMinute }) {
@@ -41,7 +43,9 @@ export function parseReminderText(text, options) {
   const unparsedResult = { title: text.trim(), ...EMPTY_SCHEDULE };
   if (text.length > MAX_PARSED_TEXT_LENGTH) return unparsedResult;
   const tokens = tokenizeWords(normalizeWords(text));
-  const { clusters, fields } = selectClusters(tokens, scanPhrases(tokens));
+  const phrases = scanPhrases(tokens);
+  if (phrases.length > MAX_PHRASE_COUNT) return unparsedResult;
+  const { clusters, fields } = selectClusters(tokens, phrases);
   const schedule = resolveSchedule(fields, options);
   return schedule ? { title: extractTitle(text, tokens, clusters), ...schedule } : unparsedResult;
 }

@@ -88,8 +88,8 @@ function matchTitleWords(cursor) {
   return cursor.isAtWordBoundary() && !startsPhrase ? number : null;
 }
 
-function canStartPhrase({ isWordStart, terms, text }) {
-  return isWordStart && (Object.keys(terms).length > 0 || NUMERAL.test(text));
+function canStartPhrase({ isWordStart, isNumeral, terms }) {
+  return isWordStart && (isNumeral || Object.keys(terms).length > 0);
 }
 
 /**

@@ -1,6 +1,7 @@
 import { MAX_TERM_TOKEN_COUNT, MORPHEMES, TERMS_BY_SPELLING } from './vocabulary/lexicon.js';
 
 const LEADING_NUMERAL = /^\d+(?:[:/.٫-]\d+)*/;
+const INTEGER = /^\d{1,4}$/;
 const EZAFE = 'ی';
 const MAX_COMPOUND_LENGTH = 30;
 
@@ -33,7 +34,16 @@ function splitWords(words) {
     }
     const parts = (text.length <= MAX_COMPOUND_LENGTH && splitCompound(text)) || [text];
     parts.forEach((part, index) => {
-      tokens.push({ text: part, start, end, isWordStart: index === 0, terms: {}, endingTerms: {} });
+      tokens.push({
+        text: part,
+        isNumeral: LEADING_NUMERAL.test(part),
+        integer: INTEGER.test(part) ? Number(part) : null,
+        start,
+        end,
+        isWordStart: index === 0,
+        terms: {},
+        endingTerms: {},
+      });
     });
   }
   return tokens;

@@ -1,7 +1,7 @@
 import { MONTHS_PER_YEAR } from '../../../../../shared/lib/jalali.js';
 import { ORDINALS } from '../../../../recurrence/lib/repeatRuleSchema.js';
 import { UNSUPPORTED } from '../fields.js';
-import { matchCardinal, matchDigits, matchOrdinal } from './numbers.js';
+import { matchCardinal, matchOrdinal } from './numbers.js';
 import { matchNextMarker, matchOffset, matchRelativePeriod } from './offsets.js';
 import { matchWeekdayName, matchWeekStart } from './weekdays.js';
 
@@ -61,7 +61,7 @@ function matchRelativeMonth(cursor) {
 }
 
 function matchMonthNumber(cursor) {
-  const month = matchDigits(cursor);
+  const month = cursor.readInteger();
   const isCount = ['quantityUnit', 'dayPart', 'times', 'until', 'and'].some((category) =>
     cursor.hasTerm(category),
   );

@@ -1,10 +1,4 @@
-const INTEGER = /^\d{1,4}$/;
 const DECIMAL_HALF = /^(\d{1,2})[./٫]5$/;
-
-export function matchDigits(cursor) {
-  const match = cursor.readPattern(INTEGER);
-  return match && Number(match[0]);
-}
 
 /** Returns the exclusive upper bound of what «و» can add to `value`: 10 after «بیست». */
 function getAddendLimit(value) {
@@ -22,7 +16,7 @@ function readAddend(cursor, value, category) {
 /** «۲۵», «بیست و پنج» */
 export function matchCardinal(cursor) {
   let value = cursor.readTerm('cardinal');
-  if (value === null) return matchDigits(cursor);
+  if (value === null) return cursor.readInteger();
   let addend = readAddend(cursor, value, 'cardinal');
   while (addend !== null) {
     value += addend;
@@ -35,7 +29,7 @@ export function matchCardinal(cursor) {
 export function matchOrdinal(cursor) {
   const simpleOrdinal = cursor.readTerm('ordinal');
   if (simpleOrdinal) return simpleOrdinal;
-  const digits = matchDigits(cursor);
+  const digits = cursor.readInteger();
   if (digits !== null) return cursor.readTerm('ordinalSuffix') && digits;
   const tens = cursor.readTerm('cardinal');
   const ones = tens && readAddend(cursor, tens, 'ordinal');

@@ -111,9 +111,9 @@ export function matchClockTime(cursor) {
     readDigitalClock(cursor, COLON_TIME) ?? cursor.tryMatch(matchClockBeforeHour);
   const time = explicitClock ?? readDigitalClock(cursor, DOTTED_TIME) ?? matchSpokenClock(cursor);
   if (!time || time.hour > 24 || Math.abs(time.minute) >= MINUTES_PER_HOUR) return null;
-  if (cursor.hasTerm('quantityUnit')) return null;
-
   const isExplicit = Boolean(hasHourNoun || explicitClock);
+  if (cursor.hasTerm(isExplicit ? 'watchAttribute' : 'quantityUnit')) return null;
+
   const clock = { ...time, ...readClockDayPart(cursor, time, isExplicit) };
   if (isExplicit) return { clock };
   if (clock.dayPart === 'night' && clock.minute === 0) {

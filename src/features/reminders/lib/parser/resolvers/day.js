@@ -102,6 +102,8 @@ function findDay(date, today, minDay) {
  */
 export function resolveDay(date, today, minDay) {
   if (date.isUnsupported || countOffsets(date) > 1) return null;
+  // An eve belongs to a weekday; with «امشب» it would name yesterday.
+  if (date.isEve && date.dayOffset !== undefined) return null;
   const dayNumber = findDay(date, today, minDay);
   if (dayNumber === null) return null;
   const hasOtherWeekday = date.weekdays?.some((weekday) => weekday !== getWeekday(dayNumber));

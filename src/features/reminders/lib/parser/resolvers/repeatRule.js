@@ -32,6 +32,8 @@ function buildRule(fields, dayShift) {
     const isWeekly = unit === 'week' || (unit === 'day' && interval === 1);
     return isWeekly ? buildWeekdaysRule(fields, interval, dayShift) : null;
   }
+  // The day after the 29th or the 30th has no fixed number.
+  if (unit === 'month' && dayShift !== 0 && (day === 29 || day === 30)) return null;
   // The midnight that ends a month's last day is on the 1st, which needs no `monthDay`.
   if (unit === 'month' && day === 'last' && dayShift === 0) {
     return { kind: 'monthly', interval, monthDay: 'last' };
