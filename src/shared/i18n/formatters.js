@@ -39,13 +39,17 @@ export function formatDay(dayNumber, t, format = 'full') {
   });
 }
 
-/** «امروز», «فردا», «دیروز», or the date, with its year only if that is not the current one. */
-export function formatRelativeDay(dayNumber, todayNumber, t) {
-  const relativeDayKey = RELATIVE_DAY_KEYS[dayNumber - todayNumber];
-  if (relativeDayKey) return t(relativeDayKey);
+/** The weekday and date, with the year only if that is not the current one. */
+export function formatNearbyDay(dayNumber, todayNumber, t) {
   const isCurrentYear =
     convertDayNumberToJalali(dayNumber).year === convertDayNumberToJalali(todayNumber).year;
   return formatDay(dayNumber, t, isCurrentYear ? 'weekdayDayMonth' : 'full');
+}
+
+/** «امروز», «فردا», «دیروز», or the date. */
+export function formatRelativeDay(dayNumber, todayNumber, t) {
+  const relativeDayKey = RELATIVE_DAY_KEYS[dayNumber - todayNumber];
+  return relativeDayKey ? t(relativeDayKey) : formatNearbyDay(dayNumber, todayNumber, t);
 }
 
 export function formatTimeOfDay({ hour, minute }, t) {
@@ -62,6 +66,11 @@ export function formatDateTime(localDateTime, t) {
     date: formatDay(getDayNumber(localDateTime), t),
     time: formatTime(localDateTime, t),
   });
+}
+
+/** «جمعه ۱۸ دی ۱۴۰۵، ۱۴:۲۰» */
+export function formatCompactDateTime(localDateTime, t) {
+  return joinClauses([formatDay(getDayNumber(localDateTime), t), formatTime(localDateTime, t)], t);
 }
 
 /** Uses the largest unit that divides `minuteCount`: «۳ روز», «۲ ساعت», «۹۰ دقیقه». */

@@ -23,3 +23,12 @@ export function compareStrings(first, second) {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }
+
+export function compareNumbers(first, second) {
+  return first - second;
+}
+
+/** Returns a copy of `items` without `item` if it is present, and with it appended if not. */
+export function toggleItem(items, item) {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}

@@ -14,3 +14,7 @@ export const settingsSchema = v.object({
 });
 
 export const DEFAULT_SETTINGS = v.getDefaults(settingsSchema);
+
+export function getDefaultTimeOfDay({ defaultHour, defaultMinute }) {
+  return { hour: defaultHour, minute: defaultMinute };
+}

@@ -19,6 +19,7 @@ const VARIANT_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')
 
 const RIGHT_TO_LEFT_MARK = '\u200F';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const RIGHT_TO_LEFT_ISOLATE = '\u2067';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
@@ -59,10 +60,24 @@ export function isolateText(text) {
 
 /** For phone numbers and addresses, whose groups would otherwise be laid out right to left. */
 export function isolateLeftToRight(text) {
-  return `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
+  return `${RIGHT_TO_LEFT_MARK}${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
 }
 
 /** Android takes a paragraph's direction from its first strong character; this supplies one. */
 export function markRightToLeft(text) {
   return `${RIGHT_TO_LEFT_MARK}${text}`;
+}
+
+export function hasLatinLetter(text) {
+  return /[A-Za-z]/.test(text);
+}
+
+/**
+ * Keeps the Latin letters of a title, note or name from reordering the Persian around them. The
+ * leading mark is for Android, which takes a paragraph's direction from its first strong character.
+ */
+export function isolateUserText(text) {
+  if (!hasLatinLetter(text)) return text;
+  if (!/[\u0621-\u06D3]/.test(text)) return isolateLeftToRight(text);
+  return `${RIGHT_TO_LEFT_MARK}${RIGHT_TO_LEFT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
 }

@@ -24,7 +24,7 @@ export const dates = {
     weekday: '{{weekday}}',
   },
   dateTime: '{{date}}، ساعت {{time}}',
-  compactDateTime: '{{date}}، {{time}}',
+  relativeTime: '{{day}} {{time}}',
   yesterday: 'دیروز',
   today: 'امروز',
   tomorrow: 'فردا',
@@ -38,5 +38,5 @@ export const dates = {
     days: '{{amount, digits}} روز دیگر',
   },
   errors: { yearRange: 'سالی از ۱۳۰۰ تا ۱۴۹۸ انتخاب کنید.' },
-  fields: { year: 'سال', month: 'ماه', day: 'روز', hour: 'ساعت', minute: 'دقیقه' },
+  fields: { year: 'سال', month: 'ماه', week: 'هفته', day: 'روز', hour: 'ساعت', minute: 'دقیقه' },
 };

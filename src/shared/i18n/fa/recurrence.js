@@ -73,7 +73,28 @@ export const recurrence = {
   end: {
     afterCount: '{{limit, digits}} بار',
     untilDate: 'تا {{date}}',
+    kinds: { forever: 'بدون پایان', date: 'تا یک تاریخ', count: 'پس از چند بار' },
+    countLabel: 'تعداد دفعات',
+    finalOccurrence: 'آخرین نوبت: {{dateTime}}',
   },
+  interval: {
+    label: 'فاصلهٔ تکرار',
+    single: 'هر {{unit}}',
+    multiple: 'هر {{interval, digits}} {{unit}} یک بار',
+  },
+  dayOfMonth: '{{day}} ماه',
+  weekdayPresets: { evenDays: 'روزهای زوج', oddDays: 'روزهای فرد', workdays: 'شنبه تا چهارشنبه' },
+  notices: {
+    shortMonth: 'در ماه‌های کوتاه‌تر، روز آخر ماه یادآوری می‌شود.',
+    commonYear: 'در سال‌هایی که اسفند ۲۹ روز است، ۲۹ اسفند یادآوری می‌شود.',
+  },
+  preview: {
+    nextOccurrence: 'نوبت بعدی',
+    nextOccurrences: '{{total, digits}} نوبت بعدی',
+    empty: 'با این زمان‌بندی نوبتی در پیش نیست.',
+    invalid: 'تکرار و پایان را کامل کنید تا نوبت‌ها را ببینید.',
+  },
+  holiday: 'تعطیل',
   occurrenceNumber: 'نوبت {{number, digits}} از {{limit, digits}}',
   errors: {
     interval: 'فاصلهٔ تکرار را عددی از ۱ تا ۹۹ بنویسید.',

@@ -1,0 +1,3 @@
+const createMetroConfig = require('./scripts/createMetroConfig.js');
+
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,5 @@
+import { View } from 'react-native';
+
+export function SheetBackground() {
+  return <View className="pointer-events-none absolute inset-0 rounded-t-sheet bg-surface" />;
+}
