@@ -1,6 +1,10 @@
 // Each message is an i18next key.
 import * as v from 'valibot';
-import { createIntegerSchema } from '../../../shared/lib/schemas.js';
+import {
+  createIntegerSchema,
+  inputDateTimeSchema,
+  inputJalaliDateSchema,
+} from '../../../shared/lib/schemas.js';
 
 export const MAX_INTERVAL = 99;
 export const MAX_OCCURRENCE_LIMIT = 999;
@@ -30,8 +34,15 @@ export const repeatRuleSchema = v.variant('kind', [
   }),
 ]);
 
-export const occurrenceLimitSchema = createIntegerSchema(
-  1,
-  MAX_OCCURRENCE_LIMIT,
-  'recurrence.errors.occurrenceLimit',
-);
+export const scheduleSchema = v.object({
+  startAt: inputDateTimeSchema,
+  repeat: v.nullable(repeatRuleSchema),
+  endDate: v.nullable(inputJalaliDateSchema),
+  occurrenceLimit: v.nullable(
+    createIntegerSchema(1, MAX_OCCURRENCE_LIMIT, 'recurrence.errors.occurrenceLimit'),
+  ),
+});
+
+export function isValidSchedule(schedule) {
+  return v.is(scheduleSchema, schedule);
+}

@@ -2,6 +2,7 @@
 //   getMinuteNumber(index)       the date-time at `index`, computed from the start and never from
 //                                its predecessor. The first indexes may precede the start.
 //   estimateIndex(minuteNumber)  an index at or shortly before the first one after `minuteNumber`.
+import { compareNumbers } from '../../../shared/lib/collections.js';
 import { DAYS_PER_WEEK, findWeekdayOnOrAfter, getWeekday } from '../../../shared/lib/dayNumber.js';
 import {
   addJalaliMonths,
@@ -22,7 +23,7 @@ function createFixedStepSequence(startMinute, stepMinutes) {
 }
 
 function createWeekdaySequence(startMinute, { interval, weekdays }) {
-  const sortedWeekdays = [...weekdays].sort((first, second) => first - second);
+  const sortedWeekdays = [...weekdays].sort(compareNumbers);
   const startWeekday = getWeekday(Math.floor(startMinute / MINUTES_PER_DAY));
   const saturdays = createFixedStepSequence(
     startMinute - startWeekday * MINUTES_PER_DAY,

@@ -1,4 +1,5 @@
 import { formatDay, formatList, joinClauses } from '../../../shared/i18n/formatters.js';
+import { compareNumbers } from '../../../shared/lib/collections.js';
 import { DAYS_PER_WEEK } from '../../../shared/lib/dayNumber.js';
 import { convertJalaliToDayNumber, parseJalaliDate } from '../../../shared/lib/jalali.js';
 import { getDayNumber, getJalaliFields } from '../../../shared/lib/localDateTime.js';
@@ -7,7 +8,7 @@ import { getOccurrenceNumber } from './occurrences.js';
 const MIN_WEEKDAY_RANGE_LENGTH = 3;
 
 function getWeekdaysTemplate({ weekdays }, t) {
-  const sortedWeekdays = [...weekdays].sort((first, second) => first - second);
+  const sortedWeekdays = [...weekdays].sort(compareNumbers);
   const names = sortedWeekdays.map((weekday) => t(`dates.weekdays.${weekday}`));
   if (names.length === DAYS_PER_WEEK) return { name: 'allWeekdays' };
   const isContiguous = sortedWeekdays.at(-1) - sortedWeekdays[0] === names.length - 1;
@@ -53,11 +54,11 @@ export function describeRepeat(schedule, t) {
 }
 
 /** «تا ۳۰ بهمن ۱۴۰۵» or «۳۶ بار». Returns null for a schedule with no end. */
-export function describeEnd({ endDate, occurrenceLimit }, t) {
+export function describeEnd({ endDate, occurrenceLimit }, t, dateFormat = 'dayMonthYear') {
   if (occurrenceLimit) return t('recurrence.end.afterCount', { limit: occurrenceLimit });
   if (!endDate) return null;
   const endDayNumber = convertJalaliToDayNumber(parseJalaliDate(endDate));
-  return t('recurrence.end.untilDate', { date: formatDay(endDayNumber, t, 'dayMonthYear') });
+  return t('recurrence.end.untilDate', { date: formatDay(endDayNumber, t, dateFormat) });
 }
 
 /** The repeat and its end: «هر ۲ روز یک بار، تا ۳۰ بهمن ۱۴۰۵». */
