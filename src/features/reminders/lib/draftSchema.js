@@ -1,17 +1,16 @@
 // A draft holds the fields of a reminder that the user edits. Each message is an i18next key.
 import * as v from 'valibot';
+import { compareNumbers } from '../../../shared/lib/collections.js';
 import { MINUTES_PER_DAY } from '../../../shared/lib/localDateTime.js';
-import {
-  createIntegerSchema,
-  inputDateTimeSchema,
-  inputJalaliDateSchema,
-} from '../../../shared/lib/schemas.js';
+import { createIntegerSchema } from '../../../shared/lib/schemas.js';
 import { countCharacters, isBlank } from '../../../shared/lib/text.js';
-import { occurrenceLimitSchema, repeatRuleSchema } from '../../recurrence/lib/repeatRuleSchema.js';
+import { scheduleSchema } from '../../recurrence/lib/repeatRuleSchema.js';
 
-export const MAX_TITLE_LENGTH = 100;
-export const MAX_NOTE_LENGTH = 2000;
-export const MAX_ADVANCE_ALERT_COUNT = 3;
+const MAX_TITLE_LENGTH = 100;
+const MAX_NOTE_LENGTH = 2000;
+const MAX_ADVANCE_ALERT_COUNT = 3;
+const MIN_ADVANCE_MINUTES = 5;
+export const MAX_ADVANCE_MINUTES = 30 * MINUTES_PER_DAY;
 
 function checkMaxCharacters(maxLength, message) {
   return v.check((text) => text.length <= maxLength || countCharacters(text) <= maxLength, message);
@@ -28,17 +27,12 @@ const contactTagSchema = v.object({
 });
 
 export const advanceOffsetSchema = createIntegerSchema(
-  5,
-  30 * MINUTES_PER_DAY,
+  MIN_ADVANCE_MINUTES,
+  MAX_ADVANCE_MINUTES,
   'reminders.errors.advanceRange',
 );
 
-export const scheduleSchema = v.object({
-  startAt: inputDateTimeSchema,
-  repeat: v.nullable(repeatRuleSchema),
-  endDate: v.nullable(inputJalaliDateSchema),
-  occurrenceLimit: v.nullable(occurrenceLimitSchema),
-});
+export { scheduleSchema };
 
 export const draftSchema = v.object({
   title: v.pipe(
@@ -51,7 +45,7 @@ export const draftSchema = v.object({
   advanceMinutes: v.pipe(
     v.array(advanceOffsetSchema),
     v.maxLength(MAX_ADVANCE_ALERT_COUNT, 'reminders.errors.advanceCount'),
-    v.transform((offsets) => [...new Set(offsets)].sort((first, second) => first - second)),
+    v.transform((offsets) => [...new Set(offsets)].sort(compareNumbers)),
   ),
   melodyId: requiredString,
   note: v.pipe(v.string(), checkMaxCharacters(MAX_NOTE_LENGTH, 'reminders.errors.noteTooLong')),

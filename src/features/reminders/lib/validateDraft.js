@@ -2,20 +2,24 @@ import * as v from 'valibot';
 import { serializeJalaliDate } from '../../../shared/lib/jalali.js';
 import { getJalaliFields } from '../../../shared/lib/localDateTime.js';
 import { findNextOccurrence } from '../../recurrence/lib/occurrences.js';
-import { extractDraft, hasScheduleChanged } from './draft.js';
-import { draftSchema, scheduleSchema } from './draftSchema.js';
+import { isValidSchedule } from '../../recurrence/lib/repeatRuleSchema.js';
+import { extractDraft, extractSchedule, hasScheduleChanged } from './draft.js';
+import { draftSchema } from './draftSchema.js';
 
-function findFieldErrors(draft) {
-  const { issues = [] } = v.safeParse(draftSchema, draft, { abortPipeEarly: true });
+/** Returns the errors that depend on one field alone, and so can show as the user edits. */
+export function findFieldErrors(draft) {
+  const { issues = [] } = v.safeParse(draftSchema, extractDraft(draft), { abortPipeEarly: true });
   return Object.fromEntries(issues.map(({ path, message }) => [path[0].key, message]));
 }
 
-function findScheduleErrors(draft, now) {
-  const { startAt, repeat, endDate } = draft;
-  if (endDate && endDate < serializeJalaliDate(getJalaliFields(startAt))) {
-    return { endDate: 'reminders.errors.endBeforeStart' };
-  }
-  if (findNextOccurrence(draft, now)) return {};
+export function isEndBeforeStart({ startAt, endDate }) {
+  return endDate !== null && endDate < serializeJalaliDate(getJalaliFields(startAt));
+}
+
+function findScheduleErrors(schedule, now) {
+  const { repeat, endDate } = schedule;
+  if (isEndBeforeStart(schedule)) return { endDate: 'reminders.errors.endBeforeStart' };
+  if (findNextOccurrence(schedule, now)) return {};
   if (!repeat) return { startAt: 'reminders.errors.pastTime' };
   return endDate
     ? { endDate: 'reminders.errors.noOccurrenceBeforeEnd' }
@@ -28,11 +32,10 @@ function findScheduleErrors(draft, now) {
  * old reminder stays editable.
  */
 export function validateDraft(draft, { now, savedReminder }) {
-  const fields = extractDraft(draft);
-  const shouldCheckSchedule =
-    v.is(scheduleSchema, fields) && hasScheduleChanged(fields, savedReminder);
+  const schedule = extractSchedule(draft);
+  const shouldCheckSchedule = isValidSchedule(schedule) && hasScheduleChanged(draft, savedReminder);
   return {
-    ...findFieldErrors(fields),
-    ...(shouldCheckSchedule && findScheduleErrors(fields, now)),
+    ...findFieldErrors(draft),
+    ...(shouldCheckSchedule && findScheduleErrors(schedule, now)),
   };
 }

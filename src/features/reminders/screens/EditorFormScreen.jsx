@@ -1,0 +1,83 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useContext, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { Button } from '../../../shared/components/Button.jsx';
+import { FieldError } from '../../../shared/components/FieldError.jsx';
+import { Screen } from '../../../shared/components/Screen.jsx';
+import { ScreenFooter } from '../../../shared/components/ScreenFooter.jsx';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader.jsx';
+import tokens from '../../../shared/styles/tokens.json';
+import { EditorNote } from '../components/editor/EditorNote.jsx';
+import { EditorPreview } from '../components/editor/EditorPreview.jsx';
+import { EditorRows } from '../components/editor/EditorRows.jsx';
+import { EditorTitle } from '../components/editor/EditorTitle.jsx';
+import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation.js';
+import { useDraftSaver } from '../hooks/useDraftSaver.js';
+import { EditorStoreContext, useEditor } from '../hooks/useEditor.js';
+import { findInvalidSection } from '../stores/createEditorStore.js';
+
+// The footer rides on the keyboard, so a focused field has to clear both.
+const FOCUSED_FIELD_CLEARANCE = 2 * (tokens.spacing.control + tokens.spacing.gutter);
+
+export function EditorFormScreen({ navigation }) {
+  const { t } = useTranslation();
+  const editorStore = useContext(EditorStoreContext);
+  const reminderId = useEditor((state) => state.savedReminder?.id);
+  const hasChanges = useEditor((state) => state.hasChanges);
+  const formError = useEditor((state) => state.errors.form);
+  const confirmDiscard = useDiscardConfirmation();
+  const scrollViewRef = useRef(null);
+  const [isSaved, setIsSaved] = useState(false);
+
+  function showErrors(errors) {
+    Keyboard.dismiss();
+    editorStore.getState().showErrors(errors);
+    // Only the invalid row stays expanded, so every error but the note's is on the first screenful.
+    if (findInvalidSection(errors) === 'note') scrollViewRef.current.scrollToEnd();
+    else scrollViewRef.current.scrollTo({ y: 0 });
+  }
+
+  const saveDraft = useDraftSaver({
+    reminderId,
+    onErrors: showErrors,
+    onSaved: () => setIsSaved(true),
+  });
+
+  usePreventRemove(hasChanges && !isSaved, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t(reminderId ? 'reminders.editor.editTitle' : 'reminders.editor.addTitle')}
+      />
+      <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        bottomOffset={FOCUSED_FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View className="px-gutter pb-gutter">
+          <EditorTitle />
+          <EditorRows />
+          <EditorPreview />
+          <EditorNote />
+        </View>
+      </KeyboardAwareScrollView>
+      <ScreenFooter>
+        <FieldError message={formError && t(formError)} className="w-full" />
+        <Button
+          label={t('common.save')}
+          onPress={() => saveDraft(editorStore.getState().draft)}
+          className="w-full"
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
