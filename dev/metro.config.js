@@ -1,0 +1,8 @@
+const path = require('node:path');
+const createMetroConfig = require('../scripts/createMetroConfig.js');
+
+const config = createMetroConfig(__dirname);
+config.watchFolders = [path.join(__dirname, '..')];
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
