@@ -3,7 +3,8 @@ import { createPendingAlertWriter } from './createPendingAlertWriter.js';
 import { getLocalKey, indexByNotificationId } from './lib/alert.js';
 import { buildAlertLabels } from './lib/alertContent.js';
 import { buildAlertPlan } from './lib/alertPlan.js';
-import { readAlertState, recordAlerts, refreshDerivedFields } from './transactions.js';
+import { diffAlertRows } from './lib/alertRows.js';
+import { readAlertState, recordAlertRows, refreshDerivedFields } from './transactions.js';
 
 /** Keeps the OS's pending alerts equal to those that the database implies. */
 export function createReconciler({
@@ -34,11 +35,20 @@ export function createReconciler({
     // An uncancelled alert from another zone will still ring, so its replacement must wait.
     const uncancelledKeys = new Set(uncancelledRows.map(getLocalKey));
     const alerts = expectedAlerts.filter((alert) => !uncancelledKeys.has(getLocalKey(alert)));
-    const remainingAlerts = pendingAlerts.filter(
-      (alert) => !unexpectedAlerts.includes(alert) || uncancelledById.has(alert.notificationId),
+    const cancelledIds = new Set(
+      unexpectedAlerts
+        .map((alert) => alert.notificationId)
+        .filter((id) => !uncancelledById.has(id)),
     );
-    await runOperation('recordAlerts', () =>
-      recordAlerts(database, { alerts: [...alerts, ...uncancelledRows], alertRows, now }),
+    const rowChanges = diffAlertRows({
+      alertRows,
+      alerts: [...alerts, ...uncancelledRows],
+      cancelledIds,
+      now,
+    });
+    await runOperation('recordAlertRows', () => recordAlertRows(database, rowChanges));
+    const remainingAlerts = pendingAlerts.filter(
+      (alert) => !cancelledIds.has(alert.notificationId),
     );
     await writer.scheduleAlerts(alerts, remainingAlerts);
   }

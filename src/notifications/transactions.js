@@ -15,7 +15,7 @@ import { selectSettings } from '../shared/database/settingsRepository.js';
 import { readClock } from '../shared/lib/clock.js';
 import { indexById } from '../shared/lib/collections.js';
 import { applyResponse } from './lib/acknowledgement.js';
-import { createAlertRow, diffAlertRows } from './lib/alertRows.js';
+import { createAlertRow } from './lib/alertRows.js';
 
 function deriveFields(reminder, now) {
   return { ...deriveScheduleStatus(reminder, now.localDateTime), timezone: now.timeZone };
@@ -54,12 +54,11 @@ export async function refreshDerivedFields(database, { reminders, now, clock }) 
   return staleIds;
 }
 
-/** Replaces the unfired `alertRows` with `alerts`, and prunes old rows. */
-export async function recordAlerts(database, { alerts, alertRows, now }) {
-  const { changedRows, obsoleteIds } = diffAlertRows(alertRows, alerts, now);
+/** Writes a result of `diffAlertRows`. */
+export async function recordAlertRows(database, { changedRows, obsoleteIds }) {
   if (changedRows.length === 0 && obsoleteIds.length === 0) return;
   await database.runTransaction(async (connection) => {
-    // The row of a reminder that was deleted since `alerts` were built would violate a foreign key.
+    // The row of a reminder that was deleted since the rows were read would violate a foreign key.
     const reminderIds = changedRows.map(({ reminderId }) => reminderId);
     const remindersById = indexById(await selectRemindersByIds(connection, reminderIds));
     await deleteAlertRows(connection, obsoleteIds);

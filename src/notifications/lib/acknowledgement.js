@@ -13,6 +13,18 @@ function hasDueSnooze({ snoozedUntil }, instant) {
   return snoozedUntil !== null && snoozedUntil <= instant;
 }
 
+// Travelling west leaves `acknowledgedAt` a few hours ahead of `now`. One that is further ahead
+// comes from a wrong clock, and would hide every missed alert until that time.
+function isAcknowledged({ acknowledgedAt }, dueAt, now) {
+  if (acknowledgedAt < dueAt) return false;
+  if (acknowledgedAt <= now.localDateTime) return true;
+  return acknowledgedAt <= addLocalMinutes(now.localDateTime, MAX_ZONE_DIFFERENCE_MINUTES);
+}
+
+function extendAcknowledgedAt(reminder, dueAt, now) {
+  return isAcknowledged(reminder, dueAt, now) ? reminder.acknowledgedAt : dueAt;
+}
+
 /**
  * Returns the unanswered `{ kind, dueAt }` that makes `reminder` overdue, or null. `kind` is
  * `occurrence` or `snooze`, whichever fell due last, and `dueAt` is a local date-time.
@@ -20,7 +32,7 @@ function hasDueSnooze({ snoozedUntil }, instant) {
 export function findOverdueAlert(reminder, now) {
   if (reminder.status === 'paused') return null;
   const occurrence = findLatestOccurrence(reminder, now.localDateTime);
-  const isOccurrenceUnanswered = occurrence !== null && occurrence > reminder.acknowledgedAt;
+  const isOccurrenceUnanswered = occurrence !== null && !isAcknowledged(reminder, occurrence, now);
   if (hasDueSnooze(reminder, now.instant)) {
     const dueAt = convertToLocalDateTime(reminder.snoozedUntil);
     if (!isOccurrenceUnanswered || dueAt > occurrence) return { kind: 'snooze', dueAt };
@@ -30,13 +42,9 @@ export function findOverdueAlert(reminder, now) {
 
 /** Returns `reminder` with everything due up to `now` answered. A later snooze stays. */
 export function applyAcknowledgement(reminder, now) {
-  // Travelling west leaves `acknowledgedAt` a few hours ahead; a wrong clock can leave it further.
-  const isAheadByTravel =
-    reminder.acknowledgedAt > now.localDateTime &&
-    reminder.acknowledgedAt <= addLocalMinutes(now.localDateTime, MAX_ZONE_DIFFERENCE_MINUTES);
   return {
     ...reminder,
-    acknowledgedAt: isAheadByTravel ? reminder.acknowledgedAt : now.localDateTime,
+    acknowledgedAt: extendAcknowledgedAt(reminder, now.localDateTime, now),
     snoozedUntil: hasDueSnooze(reminder, now.instant) ? null : reminder.snoozedUntil,
   };
 }
@@ -54,7 +62,7 @@ export function applyResponse(reminder, { action, alertRow, now }) {
   const dueAt = alertRow.localFireAt ?? convertToLocalDateTime(alertRow.fireAt);
   const answeredReminder = {
     ...reminder,
-    acknowledgedAt: dueAt > reminder.acknowledgedAt ? dueAt : reminder.acknowledgedAt,
+    acknowledgedAt: extendAcknowledgedAt(reminder, dueAt, now),
     snoozedUntil: hasDueSnooze(reminder, alertRow.fireAt) ? null : reminder.snoozedUntil,
   };
   if (action !== 'snooze' || reminder.status === 'paused') return answeredReminder;

@@ -23,6 +23,11 @@ export function getLocalKey({ reminderId, occurrence, localFireAt, fireAt }) {
   return `${reminderId}:${occurrence}:${localFireAt ?? fireAt}`;
 }
 
+/** A reminder has at most one alert per instant, and so per key. */
+export function getInstantKey({ reminderId, fireAt }) {
+  return `${reminderId}:${fireAt}`;
+}
+
 export function indexByNotificationId(alerts) {
   return new Map(alerts.map((alert) => [alert.notificationId, alert]));
 }

@@ -9,6 +9,17 @@ import { isBlank, isolateText } from '../../shared/lib/text.js';
 import { SNOOZE_MINUTES } from './acknowledgement.js';
 
 const LATIN_LETTER = /[A-Za-z]/;
+const MAX_CACHED_TEXT_COUNT = 512;
+
+const dateTimeTextCache = new Map();
+
+// Formatting dates is most of the cost of a refill, and consecutive refills share nearly all.
+function formatCachedDateTime(localDateTime, t) {
+  const key = `${t.lng} ${localDateTime}`;
+  if (dateTimeTextCache.size > MAX_CACHED_TEXT_COUNT) dateTimeTextCache.clear();
+  if (!dateTimeTextCache.has(key)) dateTimeTextCache.set(key, formatDateTime(localDateTime, t));
+  return dateTimeTextCache.get(key);
+}
 
 function formatTitle({ kind, occurrence, localFireAt }, { title }, t) {
   if (kind !== 'advance') return title;
@@ -21,8 +32,8 @@ function formatTitle({ kind, occurrence, localFireAt }, { title }, t) {
 function formatTimeLine({ kind, occurrence, fireAt }, reminder, t) {
   const clauses =
     kind === 'snooze'
-      ? [formatDateTime(convertToLocalDateTime(fireAt), t), t('alerts.snoozed')]
-      : [formatDateTime(occurrence, t), describeOccurrenceNumber(reminder, occurrence, t)];
+      ? [formatCachedDateTime(convertToLocalDateTime(fireAt), t), t('alerts.snoozed')]
+      : [formatCachedDateTime(occurrence, t), describeOccurrenceNumber(reminder, occurrence, t)];
   return joinClauses(clauses, t);
 }
 

@@ -3,6 +3,7 @@ import { addInstantMinutes, convertToLocalDateTime } from '../../shared/lib/inst
 import {
   compareByFireAt,
   createAlert,
+  getInstantKey,
   indexByNotificationId,
   MAX_PENDING_COUNT,
   REFILL_NOTICE_COUNT,
@@ -15,13 +16,19 @@ import { buildAlertWindow } from './alertWindow.js';
 
 const MAX_LATENESS_MINUTES = 60;
 
-/** An alarm that the OS has delayed is still pending, and cancelling it would lose the alert. */
-function listLateAlerts({ remindersById, alertRows, pendingAlerts, now }) {
+/** Returns the rows of alerts that are due but still pending, and so have not rung. */
+function listUndeliveredRows(alertRows, pendingAlerts, now) {
   const pendingById = indexByNotificationId(pendingAlerts);
+  return alertRows.filter(
+    (row) => row.fireAt <= now.instant && pendingById.has(row.notificationId),
+  );
+}
+
+/** An alarm that the OS has delayed is still pending, and cancelling it would lose the alert. */
+function listLateAlerts(undeliveredRows, remindersById, now) {
   const earliestFireAt = addInstantMinutes(now.instant, -MAX_LATENESS_MINUTES);
-  return alertRows
-    .filter(({ fireAt }) => earliestFireAt <= fireAt && fireAt <= now.instant)
-    .filter(({ notificationId }) => pendingById.has(notificationId))
+  return undeliveredRows
+    .filter(({ fireAt }) => fireAt >= earliestFireAt)
     .filter((row) => isOutstanding(row, remindersById.get(row.reminderId), now))
     .slice(0, MAX_PENDING_COUNT - REFILL_NOTICE_COUNT);
 }
@@ -45,18 +52,24 @@ function listSnoozeAlerts(reminders, now) {
  */
 export function buildAlertPlan({ reminders, alertRows, settings, pendingAlerts, now }) {
   const remindersById = indexById(reminders);
-  const lateAlerts = listLateAlerts({ remindersById, alertRows, pendingAlerts, now });
+  const undeliveredRows = listUndeliveredRows(alertRows, pendingAlerts, now);
+  const lateAlerts = listLateAlerts(undeliveredRows, remindersById, now);
   const snoozeAlerts = listSnoozeAlerts(reminders, now);
   const slotCount = MAX_PENDING_COUNT - lateAlerts.length;
   const windowSlotCount = Math.max(REFILL_NOTICE_COUNT, slotCount - snoozeAlerts.length);
   const { alerts: windowAlerts, hasUnscheduledOccurrences } = buildAlertWindow(reminders, {
     now,
-    alertRows,
+    // An alert that never rang may ring if its local time comes again in another zone.
+    alertRows: alertRows.filter(
+      (row) => lateAlerts.includes(row) || !undeliveredRows.includes(row),
+    ),
     maxCount: Math.min(WINDOW_SIZE, windowSlotCount),
   });
 
+  const windowKeys = new Set(windowAlerts.map(getInstantKey));
+  const distinctSnoozes = snoozeAlerts.filter((alert) => !windowKeys.has(getInstantKey(alert)));
   const expectedAlerts = windowAlerts
-    .concat(truncateAlerts(snoozeAlerts, slotCount - windowAlerts.length))
+    .concat(truncateAlerts(distinctSnoozes, slotCount - windowAlerts.length))
     .sort(compareByFireAt)
     .map((alert) => ({
       ...alert,

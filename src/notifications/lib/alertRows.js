@@ -42,14 +42,16 @@ export function isOutstanding(alertRow, reminder, now) {
 
 /**
  * Returns the `{ changedRows, obsoleteIds }` that make the unfired `alertRows` equal to `alerts`
- * and prune old fired rows.
+ * and prune old fired rows. An alert in `cancelledIds` has not fired, whatever its `fireAt`.
  */
-export function diffAlertRows(alertRows, alerts, now) {
+export function diffAlertRows({ alertRows, alerts, cancelledIds, now }) {
   const rowsById = indexByNotificationId(alertRows);
   const alertsById = indexByNotificationId(alerts);
   const retentionStart = addInstantMinutes(now.instant, -ROW_RETENTION_MINUTES);
   const isRetained = (row) =>
-    hasFired(row, now) && (row.answeredAt ?? row.fireAt) > retentionStart;
+    hasFired(row, now) &&
+    !cancelledIds.has(row.notificationId) &&
+    (row.answeredAt ?? row.fireAt) > retentionStart;
   return {
     changedRows: alerts
       .map(createAlertRow)

@@ -1,7 +1,14 @@
 import { compareStrings } from '../../shared/lib/collections.js';
 import { addInstantMinutes, convertToInstant } from '../../shared/lib/instant.js';
 import { convertMinuteNumberToDateTime } from '../../shared/lib/localDateTime.js';
-import { compareByFireAt, createAlert, getLocalKey, truncateAlerts, WINDOW_SIZE } from './alert.js';
+import {
+  compareByFireAt,
+  createAlert,
+  getInstantKey,
+  getLocalKey,
+  truncateAlerts,
+  WINDOW_SIZE,
+} from './alert.js';
 import { hasFired, isOutstanding } from './alertRows.js';
 import { listSoonestAlertTimes } from './alertTimes.js';
 
@@ -39,7 +46,7 @@ function mergeAlerts(alerts) {
   );
   const alertsByKey = new Map();
   for (const alert of sortedAlerts) {
-    const key = `${alert.reminderId}:${alert.fireAt}`;
+    const key = getInstantKey(alert);
     if (!alertsByKey.has(key)) alertsByKey.set(key, alert);
   }
   return [...alertsByKey.values()];
