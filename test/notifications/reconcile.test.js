@@ -80,8 +80,7 @@ describe('a full window', () => {
     for (const day of createRange(1, 90)) {
       device.killApp();
       await device.advanceTo(addLocalMinutes(NOW, day * MINUTES_PER_DAY));
-      device.startHeadless();
-      await device.reconcileAlerts();
+      await device.runBackgroundTask();
     }
 
     expect(device.firedAlerts).toHaveLength(450);

@@ -20,6 +20,7 @@ export async function createTestDevice({ platform = 'android', isGranted = true 
   const { alertScheduler, notifications } = createFakeNotificationSystem({ clock, platform });
   notifications.setPermission({ isGranted, canAskAgain: true });
   let idCount = 0;
+  let stopListening = null;
 
   const services = {
     clock,
@@ -50,6 +51,9 @@ export async function createTestDevice({ platform = 'android', isGranted = true 
       alertScheduler.listScheduled().map(({ fireAt }) => convertToLocalDateTime(fireAt)),
     reconcileAlerts: () => device.runtime.alerts.reconcileAlerts(),
 
+    /** The process lives on, but is not told when an alert fires. */
+    moveToBackground: () => stopListening(),
+
     killApp() {
       notifications.endProcess();
       device.runtime = null;
@@ -65,10 +69,18 @@ export async function createTestDevice({ platform = 'android', isGranted = true 
       const { alerts, settingsStore } = device.runtime;
       await settingsStore.getState().loadSettings();
       await device.getStore().loadReminders();
-      alerts.startListening({ onOpenReminder: (id) => device.openedReminderIds.push(id) });
+      stopListening?.();
+      stopListening = alerts.startListening({
+        onOpenReminder: (id) => device.openedReminderIds.push(id),
+      });
       alerts.refreshPermission();
       alerts.reconcileAlerts();
       await alerts.waitUntilIdle();
+    },
+
+    async runBackgroundTask() {
+      if (!device.runtime) device.startHeadless();
+      await device.reconcileAlerts();
     },
 
     async restartApp() {

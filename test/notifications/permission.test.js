@@ -1,0 +1,66 @@
+import { createTestDevice, DAILY } from './support/createTestDevice.js';
+
+const GRANTED = { isGranted: true, canAskAgain: true };
+
+let device;
+
+beforeEach(async () => {
+  device = await createTestDevice({ isGranted: false });
+});
+
+test('an empty app reads the permission without prompting', () => {
+  expect(device.getStatus().permission).toEqual({ isGranted: false, canAskAgain: true });
+  expect(device.notifications.getPromptCount()).toBe(0);
+});
+
+test('the first save prompts and publishes the answer', async () => {
+  await device.addReminder();
+
+  expect(device.getStatus().permission).toEqual(GRANTED);
+});
+
+describe('after a refusal', () => {
+  beforeEach(async () => {
+    device.notifications.setPromptAnswer(false);
+    await device.addReminder({ repeat: DAILY });
+  });
+
+  test('another save does not prompt', async () => {
+    await device.addReminder();
+
+    expect(device.notifications.getPromptCount()).toBe(1);
+  });
+
+  test('an explicit request prompts while the OS allows it', async () => {
+    const requestSpy = jest.spyOn(device.notifications, 'requestPermission');
+    await device.runtime.alerts.requestPermission();
+    await device.runtime.alerts.requestPermission();
+
+    expect(requestSpy).toHaveBeenCalledTimes(1);
+    expect(device.getStatus().permission).toEqual({ isGranted: false, canAskAgain: false });
+  });
+
+  test('a grant in the system settings reschedules the window', async () => {
+    device.notifications.setPermission(GRANTED);
+
+    expect(await device.recordCalls(device.runtime.alerts.refreshPermission)).toHaveLength(60);
+  });
+});
+
+describe('the test notification', () => {
+  beforeEach(() => device.notifications.setPermission(GRANTED));
+
+  test('plays the default melody and outlives a reconcile', async () => {
+    await device.runtime.settingsStore.getState().updateSettings({ defaultMelodyId: 'rain' });
+    await device.runtime.alerts.sendTestNotification();
+    await device.reconcileAlerts();
+
+    expect(device.notifications.listDelivered()).toMatchObject([
+      { title: 'اعلان آزمایشی', melodyId: 'rain' },
+    ]);
+  });
+
+  test('takes no pending slot', async () => {
+    expect(await device.recordCalls(device.runtime.alerts.sendTestNotification)).toEqual([]);
+  });
+});
