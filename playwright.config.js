@@ -8,7 +8,7 @@ module.exports = defineConfig({
   fullyParallel: true,
   reporter: 'list',
   // The first page load waits for Metro to build the bundle.
-  timeout: 300_000,
+  timeout: 180_000,
   expect: { timeout: 15_000 },
   use: {
     baseURL: BASE_URL,

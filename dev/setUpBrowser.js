@@ -12,6 +12,11 @@ document.documentElement.dir = 'rtl';
 // The bottom sheet's input calls this on blur; react-native-web has it under an older name.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
+// A browser scrolls even a clipped container to a focused input, which displaces an opening sheet.
+HTMLInputElement.prototype.focus = function focusWithoutScrolling() {
+  HTMLElement.prototype.focus.call(this, { preventScroll: true });
+};
+
 // The player would otherwise download its engine.
 setWasmUrl(
   Asset.fromModule(require('../node_modules/@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm'))

@@ -6,6 +6,7 @@ import { SECONDARY_FLOWS } from './secondaryFlows.js';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const SETTLE_MS = 600;
+const EXPO_OVERLAY_SELECTOR = '#error-overlay, #error-toast, .__expo_fast_refresh';
 const DEVICES = [
   { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 20 } },
   { viewport: { width: 320, height: 640 }, insets: { top: 24, bottom: 0 } },
@@ -26,8 +27,9 @@ for (const { viewport, insets } of DEVICES) {
           await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
           await openApp(page);
           await runFlow(page, async function captureScreen(name) {
-            // Expo's development overlay would cover the error screens.
-            await page.addStyleTag({ content: '#error-overlay, #error-toast { display: none }' });
+            await page.addStyleTag({
+              content: `${EXPO_OVERLAY_SELECTOR} { display: none !important }`,
+            });
             await page.waitForTimeout(SETTLE_MS);
             await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variantName}/${name}.png` });
           });

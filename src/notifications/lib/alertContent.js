@@ -5,10 +5,9 @@ import { formatDateTime, formatDuration, joinClauses } from '../../shared/i18n/f
 import { getTranslator } from '../../shared/i18n/i18n.js';
 import { convertToLocalDateTime } from '../../shared/lib/instant.js';
 import { getMinuteNumber } from '../../shared/lib/localDateTime.js';
-import { isBlank, isolateText } from '../../shared/lib/text.js';
+import { isBlank, isolateUserText } from '../../shared/lib/text.js';
 import { SNOOZE_MINUTES } from './acknowledgement.js';
 
-const LATIN_LETTER = /[A-Za-z]/;
 const MAX_CACHED_TEXT_COUNT = 512;
 
 const dateTimeTextCache = new Map();
@@ -25,7 +24,7 @@ function formatTitle({ kind, occurrence, localFireAt }, { title }, t) {
   if (kind !== 'advance') return title;
   return t('alerts.advanceTitle', {
     duration: formatDuration(getMinuteNumber(occurrence) - getMinuteNumber(localFireAt), t),
-    title: LATIN_LETTER.test(title) ? isolateText(title) : title,
+    title: isolateUserText(title),
   });
 }
 

@@ -9,7 +9,7 @@ export function EmptyState({ illustration, title, message, children }) {
       <Typography role="heading" variant="heading" weight="bold" isCentered>
         {title}
       </Typography>
-      <Typography variant="label" color="foreground-muted" isCentered className="max-w-72">
+      <Typography variant="label" color="foreground-muted" isCentered className="max-w-64">
         {message}
       </Typography>
       {children && <View className="gap-3 self-stretch pb-16 pt-5">{children}</View>}

@@ -24,7 +24,7 @@ export function ExpandableRow({ isExpanded, onToggle, errorMessage, children, ..
       <FieldError message={errorMessage} className="pb-3" />
       {isExpanded && (
         <Animated.View entering={FADE_IN}>
-          <View className="gap-3 pb-4">{children}</View>
+          <View className="gap-2 pb-3">{children}</View>
         </Animated.View>
       )}
     </View>

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Card } from './Card.jsx';
 
 /** A card whose children are separated by lines. */
-export function RowGroup({ children }) {
+export function RowGroup({ className, children }) {
   return (
-    <Card className="px-4">
+    <Card className={clsx('px-4', className)}>
       {Children.toArray(children).map((row, index) => (
         <View key={row.key} className={clsx('border-border', index > 0 && 'border-t')}>
           {row}

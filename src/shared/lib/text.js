@@ -20,7 +20,6 @@ const VARIANT_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')
 const RIGHT_TO_LEFT_MARK = '\u200F';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const RIGHT_TO_LEFT_ISOLATE = '\u2067';
-const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 export function removeInvisibleCharacters(text) {
@@ -53,19 +52,9 @@ export function parseTypedInteger(text) {
   return /^\d+$/.test(digits) ? Number(digits) : null;
 }
 
-/** Keeps user text of any direction from reordering the Persian sentence around it. */
-export function isolateText(text) {
-  return `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
-}
-
 /** For phone numbers and addresses, whose groups would otherwise be laid out right to left. */
 export function isolateLeftToRight(text) {
   return `${RIGHT_TO_LEFT_MARK}${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
-}
-
-/** Android takes a paragraph's direction from its first strong character; this supplies one. */
-export function markRightToLeft(text) {
-  return `${RIGHT_TO_LEFT_MARK}${text}`;
 }
 
 export function hasLatinLetter(text) {

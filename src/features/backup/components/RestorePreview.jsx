@@ -26,7 +26,11 @@ export function RestorePreview({ plan, onConfirm, onCancel }) {
             key={group}
             icon={icon}
             title={t(`backup.preview.${group}`)}
-            value={formatNumber(plan[group].length, t)}
+            value={
+              plan[group].length > 0
+                ? formatNumber(plan[group].length, t)
+                : t('backup.preview.none')
+            }
           />
         ))}
       </RowGroup>

@@ -5,7 +5,7 @@ import { Typography } from '../../../shared/components/Typography.jsx';
 import { useNow } from '../../../shared/hooks/useNow.js';
 import { FRIDAY } from '../../../shared/lib/dayNumber.js';
 import { getDayNumber } from '../../../shared/lib/localDateTime.js';
-import { WEEKDAYS } from '../../recurrence/lib/repeatRuleSchema.js';
+import { WEEKDAYS } from '../../recurrence/lib/scheduleSchema.js';
 import { useReminders } from '../../reminders/hooks/useReminders.js';
 import { countMonthMarkers } from '../lib/agenda.js';
 import { buildMonthWeeks } from '../lib/monthLayout.js';

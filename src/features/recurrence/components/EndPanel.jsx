@@ -9,8 +9,8 @@ import { useNow } from '../../../shared/hooks/useNow.js';
 import { formatDateTime } from '../../../shared/i18n/formatters.js';
 import { parseJalaliDate, serializeJalaliDate } from '../../../shared/lib/jalali.js';
 import { findFinalOccurrence } from '../lib/occurrences.js';
-import { isValidSchedule, MAX_OCCURRENCE_LIMIT } from '../lib/repeatRuleSchema.js';
 import { createScheduleEnd, getEndKind } from '../lib/ruleDefaults.js';
+import { isValidSchedule, MAX_OCCURRENCE_LIMIT } from '../lib/scheduleSchema.js';
 
 const END_KINDS = ['forever', 'date', 'count'];
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ChipRadioGroup } from '../../../shared/components/ChipRadioGroup.jsx';
-import { ORDINALS } from '../lib/repeatRuleSchema.js';
+import { ORDINALS } from '../lib/scheduleSchema.js';
 import { WeekdayButtons } from './WeekdayButtons.jsx';
 
 export function NthWeekdayOptions({ repeat, onChange }) {
@@ -10,7 +10,7 @@ export function NthWeekdayOptions({ repeat, onChange }) {
       <ChipRadioGroup
         options={ORDINALS}
         value={repeat.ordinal}
-        getLabel={(ordinal) => t(`recurrence.ordinals.${ordinal}`)}
+        getLabel={(ordinal) => t(`recurrence.shortOrdinals.${ordinal}`)}
         onChange={(ordinal) => onChange({ ...repeat, ordinal })}
       />
       <WeekdayButtons

@@ -4,7 +4,7 @@ import { SectionTitle } from '../../../shared/components/SectionTitle.jsx';
 import { Typography } from '../../../shared/components/Typography.jsx';
 import { useNow } from '../../../shared/hooks/useNow.js';
 import { listOccurrences } from '../lib/occurrences.js';
-import { isValidSchedule } from '../lib/repeatRuleSchema.js';
+import { isValidSchedule } from '../lib/scheduleSchema.js';
 import { OccurrenceList } from './OccurrenceList.jsx';
 
 /** A titled card of the next `maxCount` occurrences of `schedule`, which may be half-edited. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Touchable } from '../../../shared/components/Touchable.jsx';
 import { Typography } from '../../../shared/components/Typography.jsx';
-import { WEEKDAYS } from '../lib/repeatRuleSchema.js';
+import { WEEKDAYS } from '../lib/scheduleSchema.js';
 
 export function WeekdayButtons({ role, checkedWeekdays, onPress }) {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import {
   serializeJalaliDate,
 } from '../../../shared/lib/jalali.js';
 import { getJalaliFields } from '../../../shared/lib/localDateTime.js';
-import { ORDINALS } from './repeatRuleSchema.js';
+import { ORDINALS } from './scheduleSchema.js';
 
 const DEFAULT_OCCURRENCE_LIMIT = 10;
 

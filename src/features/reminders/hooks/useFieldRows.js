@@ -8,8 +8,8 @@ import * as v from 'valibot';
 import { useSettings } from '../../../shared/hooks/useSettings.js';
 import { formatCompactDateTime } from '../../../shared/i18n/formatters.js';
 import { resolveMelody } from '../../melodies/lib/melodies.js';
-import { repeatRuleSchema } from '../../recurrence/lib/repeatRuleSchema.js';
 import { getEndKind } from '../../recurrence/lib/ruleDefaults.js';
+import { repeatRuleSchema } from '../../recurrence/lib/scheduleSchema.js';
 import { describeEnd, describeRepeat } from '../../recurrence/lib/scheduleSummary.js';
 import { describeAdvanceAlerts } from '../lib/reminderLabels.js';
 

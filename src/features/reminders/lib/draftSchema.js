@@ -4,7 +4,7 @@ import { compareNumbers } from '../../../shared/lib/collections.js';
 import { MINUTES_PER_DAY } from '../../../shared/lib/localDateTime.js';
 import { createIntegerSchema } from '../../../shared/lib/schemas.js';
 import { countCharacters, isBlank } from '../../../shared/lib/text.js';
-import { scheduleSchema } from '../../recurrence/lib/repeatRuleSchema.js';
+import { scheduleSchema } from '../../recurrence/lib/scheduleSchema.js';
 
 const MAX_TITLE_LENGTH = 100;
 const MAX_NOTE_LENGTH = 2000;
@@ -31,8 +31,6 @@ export const advanceOffsetSchema = createIntegerSchema(
   MAX_ADVANCE_MINUTES,
   'reminders.errors.advanceRange',
 );
-
-export { scheduleSchema };
 
 export const draftSchema = v.object({
   title: v.pipe(

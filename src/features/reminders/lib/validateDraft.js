@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { serializeJalaliDate } from '../../../shared/lib/jalali.js';
 import { getJalaliFields } from '../../../shared/lib/localDateTime.js';
 import { findNextOccurrence } from '../../recurrence/lib/occurrences.js';
-import { isValidSchedule } from '../../recurrence/lib/repeatRuleSchema.js';
+import { isValidSchedule } from '../../recurrence/lib/scheduleSchema.js';
 import { extractDraft, extractSchedule, hasScheduleChanged } from './draft.js';
 import { draftSchema } from './draftSchema.js';
 

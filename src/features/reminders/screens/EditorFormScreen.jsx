@@ -10,13 +10,11 @@ import { ScreenFooter } from '../../../shared/components/ScreenFooter.jsx';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader.jsx';
 import tokens from '../../../shared/styles/tokens.json';
 import { EditorNote } from '../components/editor/EditorNote.jsx';
-import { EditorPreview } from '../components/editor/EditorPreview.jsx';
 import { EditorRows } from '../components/editor/EditorRows.jsx';
 import { EditorTitle } from '../components/editor/EditorTitle.jsx';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation.js';
 import { useDraftSaver } from '../hooks/useDraftSaver.js';
 import { EditorStoreContext, useEditor } from '../hooks/useEditor.js';
-import { findInvalidSection } from '../stores/createEditorStore.js';
 
 // The footer rides on the keyboard, so a focused field has to clear both.
 const FOCUSED_FIELD_CLEARANCE = 2 * (tokens.spacing.control + tokens.spacing.gutter);
@@ -27,6 +25,7 @@ export function EditorFormScreen({ navigation }) {
   const reminderId = useEditor((state) => state.savedReminder?.id);
   const hasChanges = useEditor((state) => state.hasChanges);
   const formError = useEditor((state) => state.errors.form);
+  const expandedSection = useEditor((state) => state.expandedSection);
   const confirmDiscard = useDiscardConfirmation();
   const scrollViewRef = useRef(null);
   const [isSaved, setIsSaved] = useState(false);
@@ -34,8 +33,8 @@ export function EditorFormScreen({ navigation }) {
   function showErrors(errors) {
     Keyboard.dismiss();
     editorStore.getState().showErrors(errors);
-    // Only the invalid row stays expanded, so every error but the note's is on the first screenful.
-    if (findInvalidSection(errors) === 'note') scrollViewRef.current.scrollToEnd();
+    // No row above the first error stays expanded, so only the note's is off the first screenful.
+    if (Object.keys(errors).every((field) => field === 'note')) scrollViewRef.current.scrollToEnd();
     else scrollViewRef.current.scrollTo({ y: 0 });
   }
 
@@ -48,6 +47,11 @@ export function EditorFormScreen({ navigation }) {
   usePreventRemove(hasChanges && !isSaved, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
+
+  // Expanding a row collapses another, which could otherwise leave the new panel above the screen.
+  useEffect(() => {
+    if (expandedSection) scrollViewRef.current.scrollTo({ y: 0 });
+  }, [expandedSection]);
 
   useEffect(() => {
     if (isSaved) navigation.goBack();
@@ -66,7 +70,6 @@ export function EditorFormScreen({ navigation }) {
         <View className="px-gutter pb-gutter">
           <EditorTitle />
           <EditorRows />
-          <EditorPreview />
           <EditorNote />
         </View>
       </KeyboardAwareScrollView>

@@ -3,20 +3,14 @@ import { insertContactChips } from '../../contacts/lib/noteEditing.js';
 import { hasDraftChanged } from '../lib/draft.js';
 import { findFieldErrors } from '../lib/validateDraft.js';
 
-// The form's sections, from top to bottom.
-const SECTION_BY_FIELD = {
-  title: 'title',
-  startAt: 'start',
-  repeat: 'repeat',
-  endDate: 'end',
-  occurrenceLimit: 'end',
-  advanceMinutes: 'advance',
-  note: 'note',
-};
-
-/** Returns the topmost section that has one of `errors`, or undefined. */
-export function findInvalidSection(errors) {
-  return SECTION_BY_FIELD[Object.keys(SECTION_BY_FIELD).find((field) => errors[field])];
+/** Returns the error of each expandable section of the form, from top to bottom. */
+export function getErrorsBySection(errors) {
+  return {
+    start: errors.startAt,
+    repeat: errors.repeat,
+    end: errors.endDate ?? errors.occurrenceLimit,
+    advance: errors.advanceMinutes,
+  };
 }
 
 /** Holds one editor's draft, which the form, the melody picker and the contact tagger share. */
@@ -38,7 +32,9 @@ export function createEditorStore({ savedReminder, initialDraft, hasUnsavedInput
     },
 
     showErrors(errors) {
-      set({ errors, expandedSection: findInvalidSection(errors) ?? null });
+      const errorsBySection = getErrorsBySection(errors);
+      const section = Object.keys(errorsBySection).find((name) => errorsBySection[name]);
+      set({ errors, expandedSection: section ?? get().expandedSection });
     },
 
     toggleSection(section) {

@@ -13,6 +13,7 @@ export const backup = {
     added: 'یادآوری تازه',
     updated: 'به‌روز می‌شود',
     unchanged: 'بدون تغییر',
+    none: 'هیچ',
     keepsReminders: 'هیچ یادآوری‌ای حذف نمی‌شود و تنظیمات شما همان می‌ماند.',
     restoresSettings: 'تنظیمات هم از همین فایل برمی‌گردد.',
     nothingNew: 'این فایل چیز تازه‌ای ندارد.',

@@ -36,6 +36,7 @@ export const recurrence = {
   },
   nthWeekday: '{{position}} {{weekday}}\u0654',
   ordinals: { 1: 'اولین', 2: 'دومین', 3: 'سومین', 4: 'چهارمین', last: 'آخرین' },
+  shortOrdinals: { 1: 'اول', 2: 'دوم', 3: 'سوم', 4: 'چهارم', last: 'آخر' },
   monthDays: {
     1: 'اول',
     2: 'دوم',

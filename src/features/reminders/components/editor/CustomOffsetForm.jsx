@@ -23,7 +23,7 @@ export function CustomOffsetForm({ onSubmit }) {
   return (
     <>
       <DashedLine />
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-y-2">
         <Stepper
           label={t('reminders.advance.amount')}
           value={amount}

@@ -12,7 +12,9 @@ import { RepeatPanel } from '../../../recurrence/components/RepeatPanel.jsx';
 import { useEditor } from '../../hooks/useEditor.js';
 import { useFieldRows } from '../../hooks/useFieldRows.js';
 import { extractSchedule } from '../../lib/draft.js';
+import { getErrorsBySection } from '../../stores/createEditorStore.js';
 import { AdvancePanel } from './AdvancePanel.jsx';
+import { EditorPreview } from './EditorPreview.jsx';
 
 export const EditorRows = memo(function EditorRows() {
   const { t } = useTranslation();
@@ -20,12 +22,7 @@ export const EditorRows = memo(function EditorRows() {
   const schedule = useEditor(({ draft }) => extractSchedule(draft));
   const advanceMinutes = useEditor(({ draft }) => draft.advanceMinutes);
   const melodyId = useEditor(({ draft }) => draft.melodyId);
-  const errorsBySection = useEditor(({ errors }) => ({
-    start: errors.startAt,
-    repeat: errors.repeat,
-    end: errors.endDate ?? errors.occurrenceLimit,
-    advance: errors.advanceMinutes,
-  }));
+  const errorsBySection = useEditor(({ errors }) => getErrorsBySection(errors));
   const expandedSection = useEditor((state) => state.expandedSection);
   const toggleSection = useEditor((state) => state.toggleSection);
   const updateDraft = useEditor((state) => state.updateDraft);
@@ -40,35 +37,49 @@ export const EditorRows = memo(function EditorRows() {
     };
   }
 
+  const trailingRows = [
+    schedule.repeat && (
+      <ExpandableRow key="end" {...getRowProps('end')}>
+        <EndPanel schedule={schedule} onChange={updateDraft} />
+      </ExpandableRow>
+    ),
+    <ExpandableRow key="advance" {...getRowProps('advance')}>
+      <AdvancePanel
+        offsets={advanceMinutes}
+        onChange={(offsets) => updateDraft({ advanceMinutes: offsets })}
+      />
+    </ExpandableRow>,
+    <PressableRow
+      key="melody"
+      {...rows.melody}
+      onPress={() => navigation.navigate(ROUTES.editorMelody)}
+    />,
+  ];
+  // While the rule is edited, the trailing rows move below the preview to keep that in view.
+  const isRepeatExpanded = expandedSection === 'repeat';
+
   return (
-    <RowGroup>
-      <ExpandableRow {...getRowProps('start')}>
-        <View className="-mx-2">
-          <DateTimePicker
-            value={schedule.startAt}
-            onChange={(startAt) => updateDraft({ startAt })}
-          />
-        </View>
-      </ExpandableRow>
-      <ExpandableRow {...getRowProps('repeat')}>
-        <RepeatPanel
-          startAt={schedule.startAt}
-          repeat={schedule.repeat}
-          onChange={(repeat) => updateDraft({ repeat })}
-        />
-      </ExpandableRow>
-      {schedule.repeat && (
-        <ExpandableRow {...getRowProps('end')}>
-          <EndPanel schedule={schedule} onChange={updateDraft} />
+    <>
+      <RowGroup>
+        <ExpandableRow {...getRowProps('start')}>
+          <View className="-mx-2">
+            <DateTimePicker
+              value={schedule.startAt}
+              onChange={(startAt) => updateDraft({ startAt })}
+            />
+          </View>
         </ExpandableRow>
-      )}
-      <ExpandableRow {...getRowProps('advance')}>
-        <AdvancePanel
-          offsets={advanceMinutes}
-          onChange={(offsets) => updateDraft({ advanceMinutes: offsets })}
-        />
-      </ExpandableRow>
-      <PressableRow {...rows.melody} onPress={() => navigation.navigate(ROUTES.editorMelody)} />
-    </RowGroup>
+        <ExpandableRow {...getRowProps('repeat')}>
+          <RepeatPanel
+            startAt={schedule.startAt}
+            repeat={schedule.repeat}
+            onChange={(repeat) => updateDraft({ repeat })}
+          />
+        </ExpandableRow>
+        {!isRepeatExpanded && trailingRows}
+      </RowGroup>
+      <EditorPreview />
+      {isRepeatExpanded && <RowGroup className="mt-3">{trailingRows}</RowGroup>}
+    </>
   );
 });

@@ -1,10 +1,9 @@
-import * as v from 'valibot';
 import {
   getDayNumber,
   getMinuteNumber,
   MINUTES_PER_HOUR,
 } from '../../../../shared/lib/localDateTime.js';
-import { scheduleSchema } from '../draftSchema.js';
+import { isValidSchedule } from '../../../recurrence/lib/scheduleSchema.js';
 import { selectClusters } from './clusterSelection.js';
 import { hasRepeat } from './fields.js';
 import { normalizeWords } from './normalizer.js';
@@ -31,7 +30,7 @@ function resolveSchedule(fields, { now, defaultHour, defaultMinute }) {
   const schedule = hasRepeat(fields)
     ? resolveRepeating(fields, context)
     : resolveOneOff(fields, context);
-  return schedule && v.is(scheduleSchema, schedule) ? schedule : null;
+  return schedule && isValidSchedule(schedule) ? schedule : null;
 }
 
 /**

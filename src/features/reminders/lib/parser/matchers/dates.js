@@ -1,5 +1,5 @@
 import { MONTHS_PER_YEAR } from '../../../../../shared/lib/jalali.js';
-import { ORDINALS } from '../../../../recurrence/lib/repeatRuleSchema.js';
+import { ORDINALS } from '../../../../recurrence/lib/scheduleSchema.js';
 import { UNSUPPORTED } from '../fields.js';
 import { matchCardinal, matchOrdinal } from './numbers.js';
 import { matchNextMarker, matchOffset, matchRelativePeriod } from './offsets.js';

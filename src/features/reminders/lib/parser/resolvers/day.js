@@ -21,7 +21,7 @@ import {
   getDayNumber,
 } from '../../../../../shared/lib/localDateTime.js';
 import { findNextOccurrence } from '../../../../recurrence/lib/occurrences.js';
-import { ORDINALS } from '../../../../recurrence/lib/repeatRuleSchema.js';
+import { ORDINALS } from '../../../../recurrence/lib/scheduleSchema.js';
 import { countOffsets } from '../fields.js';
 
 const JALALI = {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { DAYS_PER_WEEK } from '../../../../../shared/lib/dayNumber.js';
-import { repeatRuleSchema, WEEKDAYS } from '../../../../recurrence/lib/repeatRuleSchema.js';
+import { repeatRuleSchema, WEEKDAYS } from '../../../../recurrence/lib/scheduleSchema.js';
 import { getFrequency } from '../fields.js';
 
 const RULE_KINDS = {
