@@ -14,4 +14,52 @@ const logicProject = {
   transformIgnorePatterns: ['/node_modules/(?!nanoid/)'],
 };
 
-module.exports = { projects: [logicProject] };
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  'nativewind',
+  'lottie-react-native',
+];
+
+function createPlatformProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/**/*.test.jsx'],
+    testEnvironment: '<rootDir>/test/support/nativeEnvironment.js',
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setUpTests.js',
+      '<rootDir>/test/support/setUpRenderedTests.js',
+    ],
+    moduleNameMapper: {
+      '\\.svg$': '<rootDir>/test/support/SvgStub.jsx',
+      '/global\\.css$': '<rootDir>/test/support/registerNativeStyles.js',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      // The CommonJS builds of these crash under NativeWind's Babel plugin.
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+      '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+    ],
+  };
+}
+
+module.exports = {
+  globalSetup: '<rootDir>/test/support/compileNativeStyles.js',
+  // A file's first render compiles React Native's lazily loaded modules.
+  testTimeout: 180_000,
+  projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
+};

@@ -48,7 +48,7 @@ test('applies the digit style to generated text only', () => {
 test('isolates a Latin title and leaves template syntax in it as typed', () => {
   const title = '{{duration}} $t(common.save) $& <b>';
 
-  expect(buildContent(ADVANCE, { title }).title).toBe(`۳ روز مانده به \u2068${title}\u2069`);
+  expect(buildContent(ADVANCE, { title }).title).toBe(`۳ روز مانده به \u200F\u2066${title}\u2069`);
 });
 
 test('plays the default melody for an unknown melodyId', () => {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import * as v from 'valibot';
 import { findNextOccurrence } from '../../../../src/features/recurrence/lib/occurrences.js';
-import { scheduleSchema } from '../../../../src/features/reminders/lib/draftSchema.js';
+import { scheduleSchema } from '../../../../src/features/recurrence/lib/scheduleSchema.js';
 import { parseReminderText } from '../../../../src/features/reminders/lib/parser/parseReminderText.js';
 import { TERMS_BY_SPELLING } from '../../../../src/features/reminders/lib/parser/vocabulary/lexicon.js';
 import { convertToLatinDigits } from '../../../../src/shared/lib/digits.js';
