@@ -64,7 +64,7 @@ describe('a single kind of fault', () => {
     injectFaults(device.alertScheduler, ['schedule']);
     await device.addReminder({ repeat: DAILY });
 
-    expect(device.crashReports).toMatchObject([{ operation: 'scheduleAlert' }]);
+    expect(device.crashReports).toMatchObject([{ context: { operation: 'scheduleAlert' } }]);
   });
 
   test('failed cancel calls leave the free slots to the soonest alerts', async () => {
@@ -104,7 +104,7 @@ describe('a single kind of fault', () => {
     injectFaults(device.connection, ['getAllAsync']);
 
     await expect(device.reconcileAlerts()).resolves.toBe(false);
-    expect(device.crashReports).toMatchObject([{ operation: 'reconcileAlerts' }]);
+    expect(device.crashReports).toMatchObject([{ context: { operation: 'reconcileAlerts' } }]);
   });
 
   test('a snooze whose write failed can be pressed again', async () => {

@@ -3,9 +3,10 @@ import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { defineBackgroundTasks } from '../../../src/notifications/background/defineBackgroundTasks.js';
+import { buildDraft } from '../../support/builders.js';
 import { createTestDevice, DAILY } from '../support/createTestDevice.js';
 import { injectFaults } from '../support/injectFaults.js';
-import { buildNativeRequest, buildNativeResponse } from '../support/nativeObjects.js';
+import { ALERT, buildNativeRequest, buildNativeResponse } from '../support/nativeObjects.js';
 
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
@@ -21,7 +22,10 @@ beforeEach(() => jest.resetAllMocks());
 async function startAfterAlert(platform) {
   Platform.OS = platform;
   const device = await createTestDevice({ platform });
-  await device.addReminder({ startAt: '2027-01-09T09:00', repeat: DAILY });
+  await device.saveDraft(
+    buildDraft({ startAt: '2027-01-09T09:00', repeat: DAILY }),
+    ALERT.reminderId,
+  );
   device.killApp();
   await device.advanceTo('2027-01-09T09:00');
   device.startHeadless();
@@ -50,7 +54,7 @@ test('reports a failed registration', async () => {
   BackgroundTask.registerTaskAsync.mockRejectedValue(new Error('Unavailable'));
   const device = await startAfterAlert('ios');
 
-  expect(device.crashReports).toMatchObject([{ operation: 'registerRefillTask' }]);
+  expect(device.crashReports).toMatchObject([{ context: { operation: 'registerRefillTask' } }]);
 });
 
 test('the refill task succeeds once the window is full', async () => {
@@ -83,7 +87,7 @@ test('the Android response task reports an error from the OS', async () => {
   const device = await startAfterAlert('android');
   await runTask('handle-alert-response', { error: { message: 'Unavailable' } });
 
-  expect(device.crashReports).toMatchObject([{ operation: 'runResponseTask' }]);
+  expect(device.crashReports).toMatchObject([{ context: { operation: 'runResponseTask' } }]);
 });
 
 test('an iOS action is handled with no screens', async () => {
@@ -91,5 +95,5 @@ test('an iOS action is handled with no screens', async () => {
   await device.respondToLastAlert('done');
   await device.restartApp();
 
-  expect(device.findOverdue('reminder-1')).toBeNull();
+  expect(device.findOverdue(ALERT.reminderId)).toBeNull();
 });

@@ -1,12 +1,11 @@
 import { createRuntime } from '../../../src/app/createRuntime.js';
+import { loadStores } from '../../../src/app/loadStores.js';
 import { extractDraft } from '../../../src/features/reminders/lib/draft.js';
 import { findOverdueAlert } from '../../../src/notifications/lib/acknowledgement.js';
 import { readClock } from '../../../src/shared/lib/clock.js';
 import { convertToInstant, convertToLocalDateTime } from '../../../src/shared/lib/instant.js';
-import { createFakeClock } from '../../fakes/createFakeClock.js';
-import { createFakeNotificationSystem } from '../../fakes/createFakeNotificationSystem.js';
-import { buildDraft, NOW_INSTANT } from '../../support/builders.js';
-import { openTestConnection } from '../../support/openTestConnection.js';
+import { buildDraft } from '../../support/builders.js';
+import { createTestServices } from '../../support/createTestServices.js';
 
 export const DAILY = { kind: 'daily', interval: 1 };
 
@@ -15,29 +14,15 @@ export const DAILY = { kind: 'daily', interval: 1 };
  * and the OS outlive `killApp`. Times are local date-times in the current zone.
  */
 export async function createTestDevice({ platform = 'android', isGranted = true } = {}) {
-  const clock = createFakeClock(NOW_INSTANT);
-  const connection = await openTestConnection();
-  const { alertScheduler, notifications } = createFakeNotificationSystem({ clock, platform });
+  const services = await createTestServices({ platform });
+  const { alertScheduler, clock, notifications } = services;
   notifications.setPermission({ isGranted, canAskAgain: true });
-  let idCount = 0;
   let stopListening = null;
 
-  const services = {
-    clock,
-    alertScheduler,
-    notifications,
-    openDatabase: async () => connection,
-    generateId: () => `reminder-${(idCount += 1)}`,
-    reportCrash: (error, context) => device.crashReports.push({ error, ...context }),
-  };
-
   const device = {
-    clock,
-    connection,
-    alertScheduler,
-    notifications,
+    ...services,
+    connection: await services.openDatabase(),
     runtime: null,
-    crashReports: [],
     openedReminderIds: [],
     /** Every alert that has fired, with the local date-time `firedAt`. */
     firedAlerts: [],
@@ -66,9 +51,8 @@ export async function createTestDevice({ platform = 'android', isGranted = true 
 
     async startApp() {
       if (!device.runtime) device.startHeadless();
-      const { alerts, settingsStore } = device.runtime;
-      await settingsStore.getState().loadSettings();
-      await device.getStore().loadReminders();
+      const { alerts } = device.runtime;
+      await loadStores(device.runtime);
       stopListening?.();
       stopListening = alerts.startListening({
         onOpenReminder: (id) => device.openedReminderIds.push(id),
