@@ -1,5 +1,6 @@
 import { NOW } from '../support/builders.js';
 import { createTestDevice, DAILY } from './support/createTestDevice.js';
+import { injectFaults } from './support/injectFaults.js';
 
 const HOURLY = { kind: 'hourly', interval: 1 };
 
@@ -82,6 +83,47 @@ describe('a daily 08:00', () => {
 
       expect(device.listPendingTimes()[0]).toBe('2027-01-10T08:00');
     });
+  });
+});
+
+describe("when Berlin's 13:00 occurrence and Dubai's 16:00 advance alert are one instant", () => {
+  const SHARED_INSTANT = '2027-01-09T12:00:00.000Z';
+  const FIELDS = {
+    startAt: '2027-01-09T13:00',
+    repeat: { kind: 'hourly', interval: 5 },
+    occurrenceLimit: 2,
+    advanceMinutes: [120],
+  };
+
+  const listKindsAtSharedInstant = () =>
+    device.firedAlerts.filter(({ fireAt }) => fireAt === SHARED_INSTANT).map(({ kind }) => kind);
+
+  beforeEach(async () => {
+    await changeTimeZone('Europe/Berlin');
+    device.moveToBackground();
+  });
+
+  test('only the occurrence rings if a failed cancel kept it there', async () => {
+    await device.addReminder(FIELDS);
+    const faults = injectFaults(device.alertScheduler, ['cancel']);
+    await changeTimeZone('Asia/Dubai');
+    faults.restoreMethods();
+    await device.advanceTo('2027-01-09T13:30');
+    await device.reconcileAlerts();
+    await device.advanceTo('2027-01-09T17:00');
+
+    expect(listKindsAtSharedInstant()).toEqual(['occurrence']);
+  });
+
+  test('the advance alert rings if the occurrence was never scheduled', async () => {
+    const faults = injectFaults(device.alertScheduler, ['pending']);
+    await device.addReminder(FIELDS);
+    faults.restoreMethods();
+    await device.advanceTo('2027-01-09T10:30');
+    await changeTimeZone('Asia/Dubai');
+    await device.advanceTo('2027-01-09T17:00');
+
+    expect(listKindsAtSharedInstant()).toEqual(['advance']);
   });
 });
 

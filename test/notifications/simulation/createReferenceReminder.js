@@ -8,13 +8,21 @@ const convertToInstant = (localDateTime) => new Date(localDateTime).toISOString(
 const getInstantKey = ({ kind, fireAt }) => `${kind} ${fireAt}`;
 const getTimeKey = ({ occurrence, localFireAt }) => `${occurrence} ${localFireAt}`;
 
-function keepOnePerInstant(alerts) {
-  return KINDS_BY_PRECEDENCE.flatMap((kind) =>
-    alerts.filter((alert) => alert.kind === kind),
-  ).filter(
-    (alert, index, sortedAlerts) =>
-      sortedAlerts.findIndex(({ fireAt }) => fireAt === alert.fireAt) === index,
+/** Returns whether `alert` rings instead of `otherAlert`, given that both belong to one reminder. */
+export function hasPrecedence(alert, otherAlert) {
+  return (
+    alert.fireAt === otherAlert.fireAt &&
+    KINDS_BY_PRECEDENCE.indexOf(alert.kind) < KINDS_BY_PRECEDENCE.indexOf(otherAlert.kind)
   );
+}
+
+/** An optional alert may not exist, so the other alert at its instant stays due. */
+function keepOnePerInstant(alerts) {
+  const isFirstOfKind = (alert) =>
+    alerts.find(({ kind, fireAt }) => kind === alert.kind && fireAt === alert.fireAt) === alert;
+  const isSuperseded = (alert) =>
+    alerts.some((otherAlert) => !otherAlert.isOptional && hasPrecedence(otherAlert, alert));
+  return alerts.filter((alert) => isFirstOfKind(alert) && !isSuperseded(alert));
 }
 
 /** Models when one reminder should ring, with no window, database or scheduler. */

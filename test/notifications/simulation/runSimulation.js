@@ -5,6 +5,7 @@ import { readClock } from '../../../src/shared/lib/clock.js';
 import { createTestDevice } from '../support/createTestDevice.js';
 import { injectFaults, SCHEDULER_METHODS } from '../support/injectFaults.js';
 import { createRandom } from './createRandom.js';
+import { hasPrecedence } from './createReferenceReminder.js';
 import { addReminder, changeTimeZone, forceStopApp, SYSTEM_EVENTS, USER_EVENTS } from './events.js';
 import { shiftInstant } from './referenceSchedule.js';
 
@@ -48,6 +49,12 @@ function includesAlert(alerts, { reminderId, kind, fireAt }) {
   );
 }
 
+function includesSupersedingAlert(alerts, dueAlert) {
+  return alerts.some(
+    (alert) => alert.reminderId === dueAlert.reminderId && hasPrecedence(alert, dueAlert),
+  );
+}
+
 /** Lets time pass until `endInstant`, and adds what was due and what fired to `log`. */
 async function runInterval({ endInstant, hadFault }, { device, references, log }) {
   const now = readClock(device.clock);
@@ -56,6 +63,7 @@ async function runInterval({ endInstant, hadFault }, { device, references, log }
     .filter(({ fireAt }) => fireAt <= endInstant);
   await device.advanceToInstant(endInstant);
   const firedAlerts = device.firedAlerts.splice(0);
+  const validAlerts = [];
 
   for (const alert of firedAlerts) {
     const reference = references.get(alert.reminderId);
@@ -65,9 +73,12 @@ async function runInterval({ endInstant, hadFault }, { device, references, log }
     const staleAlert = isExpected ? undefined : reference?.findPlannedAlert(alert);
     const isDelayed = staleAlert !== undefined && reference.wasMissed(staleAlert);
     if (staleAlert) reference.recordOutcome(staleAlert, true);
+    if (isExpected || isDelayed) validAlerts.push(alert);
     log.firedAlerts.push({ ...alert, hadFault, isPausedOrDeleted, isExpected, isDelayed });
   }
   for (const alert of dueAlerts) {
+    // After a fault, only what fired shows whether an occurrence from another zone held the instant.
+    if (includesSupersedingAlert(validAlerts, alert)) continue;
     const wasDelivered = includesAlert(firedAlerts, alert);
     references.get(alert.reminderId).recordOutcome(alert, wasDelivered);
     if (wasDelivered || alert.isOptional) continue;
