@@ -39,9 +39,12 @@ export function convertGregorianToDayNumber({ year, month, day }) {
 export function convertDayNumberToGregorian(dayNumber) {
   const quarterDays = 4 * (dayNumber - FIRST_MARCH_OF_YEAR_ZERO) + 3;
   const century = Math.floor(quarterDays / DAYS_PER_400_YEARS);
-  const quarterDaysOfCentury = 4 * Math.floor((quarterDays % DAYS_PER_400_YEARS) / 4) + 3;
+  // `>> 2` converts quarter days to whole days without a call to `Math.floor`.
+  const dayOfCentury = (quarterDays % DAYS_PER_400_YEARS) >> 2;
+  const quarterDaysOfCentury = 4 * dayOfCentury + 3;
   const marchYear = 100 * century + Math.floor(quarterDaysOfCentury / DAYS_PER_4_YEARS);
-  const fifthDaysOfYear = 5 * Math.floor((quarterDaysOfCentury % DAYS_PER_4_YEARS) / 4) + 2;
+  const dayOfYear = (quarterDaysOfCentury % DAYS_PER_4_YEARS) >> 2;
+  const fifthDaysOfYear = 5 * dayOfYear + 2;
   const monthIndex = Math.floor(fifthDaysOfYear / DAYS_PER_5_MONTHS);
   const day = Math.floor((fifthDaysOfYear % DAYS_PER_5_MONTHS) / 5) + 1;
   return monthIndex < 10

@@ -1,5 +1,6 @@
 // A local date-time is Gregorian `YYYY-MM-DDTHH:mm` with no offset, so `<` and `>` compare two.
 // A minute number counts wall-clock minutes since 1970-01-01T00:00; every day has 1,440.
+import { createRange } from './collections.js';
 import {
   convertDayNumberToGregorian,
   convertGregorianToDayNumber,
@@ -12,36 +13,50 @@ export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1440;
 
 const LOCAL_DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d$/;
+const ZERO_CHAR_CODE = '0'.charCodeAt(0);
+
+// Formatting is most of the cost of an occurrence, so these parts are formatted once: `-MM` or
+// `-DD` by value, and `THH:mm` by minute of the day.
+const DATE_FIELD_TEXTS = createRange(0, 31).map((value) => `-${padTwoDigits(value)}`);
+const MINUTE_TEXTS = createRange(0, 59).map(padTwoDigits);
+const TIME_TEXTS = createRange(0, 23)
+  .map(padTwoDigits)
+  .flatMap((hourText) => MINUTE_TEXTS.map((minuteText) => `T${hourText}:${minuteText}`));
+
+function parseTwoDigits(text, index) {
+  const tens = text.charCodeAt(index) - ZERO_CHAR_CODE;
+  return 10 * tens + text.charCodeAt(index + 1) - ZERO_CHAR_CODE;
+}
 
 export function getDayNumber(localDateTime) {
   return convertGregorianToDayNumber({
-    year: Number(localDateTime.slice(0, 4)),
-    month: Number(localDateTime.slice(5, 7)),
-    day: Number(localDateTime.slice(8, 10)),
+    year: 100 * parseTwoDigits(localDateTime, 0) + parseTwoDigits(localDateTime, 2),
+    month: parseTwoDigits(localDateTime, 5),
+    day: parseTwoDigits(localDateTime, 8),
   });
 }
 
 export function getTimeOfDay(localDateTime) {
-  return { hour: Number(localDateTime.slice(11, 13)), minute: Number(localDateTime.slice(14, 16)) };
+  return { hour: parseTwoDigits(localDateTime, 11), minute: parseTwoDigits(localDateTime, 14) };
 }
 
-export function buildLocalDateTime(dayNumber, { hour, minute }) {
-  const { year, month, day } = convertDayNumberToGregorian(dayNumber);
-  return `${year}-${padTwoDigits(month)}-${padTwoDigits(day)}T${padTwoDigits(hour)}:${padTwoDigits(minute)}`;
+function buildMinuteNumber(dayNumber, { hour, minute }) {
+  return dayNumber * MINUTES_PER_DAY + hour * MINUTES_PER_HOUR + minute;
 }
 
 export function getMinuteNumber(localDateTime) {
-  const { hour, minute } = getTimeOfDay(localDateTime);
-  return getDayNumber(localDateTime) * MINUTES_PER_DAY + hour * MINUTES_PER_HOUR + minute;
+  return buildMinuteNumber(getDayNumber(localDateTime), getTimeOfDay(localDateTime));
 }
 
 export function convertMinuteNumberToDateTime(minuteNumber) {
   const dayNumber = Math.floor(minuteNumber / MINUTES_PER_DAY);
   const minuteOfDay = minuteNumber - dayNumber * MINUTES_PER_DAY;
-  return buildLocalDateTime(dayNumber, {
-    hour: Math.floor(minuteOfDay / MINUTES_PER_HOUR),
-    minute: minuteOfDay % MINUTES_PER_HOUR,
-  });
+  const { year, month, day } = convertDayNumberToGregorian(dayNumber);
+  return `${year}${DATE_FIELD_TEXTS[month]}${DATE_FIELD_TEXTS[day]}${TIME_TEXTS[minuteOfDay]}`;
+}
+
+export function buildLocalDateTime(dayNumber, timeOfDay) {
+  return convertMinuteNumberToDateTime(buildMinuteNumber(dayNumber, timeOfDay));
 }
 
 export function addLocalMinutes(localDateTime, minuteCount) {
