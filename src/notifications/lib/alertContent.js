@@ -21,7 +21,7 @@ function formatCachedDateTime(localDateTime, t) {
 }
 
 function formatTitle({ kind, occurrence, localFireAt }, { title }, t) {
-  if (kind !== 'advance') return title;
+  if (kind !== 'advance') return isolateUserText(title);
   return t('alerts.advanceTitle', {
     duration: formatDuration(getMinuteNumber(occurrence) - getMinuteNumber(localFireAt), t),
     title: isolateUserText(title),
@@ -36,10 +36,9 @@ function formatTimeLine({ kind, occurrence, fireAt }, reminder, t) {
   return joinClauses(clauses, t);
 }
 
-function findFirstNoteLine({ note, contactTags }) {
-  return replaceChipsWithNames(note, contactTags)
-    .split(/\r?\n/)
-    .find((line) => !isBlank(line));
+function formatNoteLine({ note, contactTags }) {
+  const lines = replaceChipsWithNames(note, contactTags).split(/\r?\n/);
+  return isolateUserText(lines.find((line) => !isBlank(line)) ?? '');
 }
 
 /** Returns the `{ kind, title, body, melodyId }` that `alertScheduler.schedule` takes. */
@@ -47,7 +46,7 @@ export function buildAlertContent(alert, reminder, settings) {
   const t = getTranslator(settings.digitStyle);
   const bodyLines = [
     formatTimeLine(alert, reminder, t),
-    findFirstNoteLine(reminder),
+    formatNoteLine(reminder),
     alert.hasRefillNotice && t('alerts.refillNotice'),
   ];
   return {

@@ -51,6 +51,18 @@ test('isolates a Latin title and leaves template syntax in it as typed', () => {
   expect(buildContent(ADVANCE, { title }).title).toBe(`۳ روز مانده به \u200F\u2066${title}\u2069`);
 });
 
+test('keeps a Persian title that starts with a Latin word right to left', () => {
+  const title = 'MRI مادر';
+
+  expect(buildContent(OCCURRENCE, { title }).title).toBe(`\u200F\u2067${title}\u2069`);
+});
+
+test('keeps a Persian note that starts with a Latin word right to left', () => {
+  const note = 'CD قبلی را ببر';
+
+  expect(buildContent(OCCURRENCE, { note }).body.split('\n')[1]).toBe(`\u200F\u2067${note}\u2069`);
+});
+
 test('plays the default melody for an unknown melodyId', () => {
   expect(
     buildContent(OCCURRENCE, { melodyId: 'unknown' }, { defaultMelodyId: 'dawn' }).melodyId,
