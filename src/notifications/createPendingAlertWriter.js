@@ -1,7 +1,7 @@
-import { addInstantMinutes } from '../shared/lib/instant.js';
 import { indexByNotificationId, MAX_PENDING_COUNT } from './lib/alert.js';
 
-const IMMINENT_MINUTES = 1;
+// An alert due this soon could be past by the time the OS handles its replacement, and be deleted.
+const IMMINENT_MS = 10_000;
 const COMPARED_CONTENT_FIELDS = ['title', 'body', 'melodyId'];
 
 /** Makes the scheduler calls of a reconcile. A failed call never stops the remaining ones. */
@@ -27,8 +27,8 @@ export function createPendingAlertWriter(services) {
     return failedAlerts;
   }
 
-  function shouldSchedule({ notificationId, fireAt, content }, pendingAlert, imminentUntil) {
-    const isImminent = fireAt < imminentUntil;
+  function shouldSchedule({ notificationId, fireAt, content }, pendingAlert) {
+    const isImminent = Date.parse(fireAt) - Date.parse(clock.getInstant()) < IMMINENT_MS;
     if (!pendingAlert) return !(isImminent && receivedIds.has(notificationId));
     const hasChanged = COMPARED_CONTENT_FIELDS.some(
       (field) => content[field] !== pendingAlert[field],
@@ -50,9 +50,8 @@ export function createPendingAlertWriter(services) {
       receivedIds = new Set(expectedIds.filter((id) => receivedIds.has(id)));
 
       const pendingById = indexByNotificationId(pendingAlerts);
-      const imminentUntil = addInstantMinutes(clock.getInstant(), IMMINENT_MINUTES);
       const alertsToSchedule = expectedAlerts.filter((alert) =>
-        shouldSchedule(alert, pendingById.get(alert.notificationId), imminentUntil),
+        shouldSchedule(alert, pendingById.get(alert.notificationId)),
       );
       await callForEachAlert('scheduleAlert', alertsToSchedule, async (alert) => {
         const hasSlot =

@@ -44,7 +44,16 @@ describe('an alarm that the OS has delayed', () => {
   });
 });
 
-describe('an alert due within a minute', () => {
+test('an alert rings if a force-stopped app is opened 30 seconds before it', async () => {
+  device.alertScheduler.wipeAlarms();
+  await device.clock.setInstant('2027-01-08T13:29:30.000Z');
+  await device.restartApp();
+  await device.advanceTo(DUE_AT);
+
+  expect(device.listFiredTimes()).toEqual([DUE_AT]);
+});
+
+describe('an alert due within ten seconds', () => {
   beforeEach(() => device.clock.setInstant(SECOND_BEFORE_DUE));
 
   test('is left alone by the first refill of a process', async () => {
