@@ -1,10 +1,14 @@
 import { Mutex } from 'async-mutex';
 import { createPendingAlertWriter } from './createPendingAlertWriter.js';
-import { getLocalKey, indexByNotificationId } from './lib/alert.js';
+import { compareByFireAt, getLocalKey, indexByNotificationId } from './lib/alert.js';
 import { buildAlertLabels } from './lib/alertContent.js';
 import { buildAlertPlan } from './lib/alertPlan.js';
 import { diffAlertRows } from './lib/alertRows.js';
 import { readAlertState, recordAlertRows, refreshDerivedFields } from './transactions.js';
+
+// Android silently drops a new notification while the app has 24 to 50 in the tray, depending on
+// the device. The difference leaves room for the alerts that fire before the next reconcile.
+const RETAINED_DELIVERED_COUNT = 16;
 
 /** Keeps the OS's pending alerts equal to those that the database implies. */
 export function createReconciler({
@@ -53,6 +57,13 @@ export function createReconciler({
     await writer.scheduleAlerts(alerts, remainingAlerts);
   }
 
+  async function dismissOldestAlerts() {
+    const alerts = (await notifications.getDeliveredAlerts()).sort(compareByFireAt);
+    for (const { notificationId } of alerts.slice(0, -RETAINED_DELIVERED_COUNT)) {
+      await notifications.dismissAlert(notificationId);
+    }
+  }
+
   // Each write is an operation of its own, so that a full disk does not stop the refill.
   async function performReconcile() {
     const pendingAlerts = await alertScheduler.pending();
@@ -65,6 +76,7 @@ export function createReconciler({
     const plan = buildAlertPlan(state);
     await applyPlan(plan, state);
     statusStore.setState(plan.windowStatus);
+    await runOperation('dismissOldestAlerts', dismissOldestAlerts);
   }
 
   /** Calls that arrive while a reconcile is queued share it, because it has read nothing yet. */

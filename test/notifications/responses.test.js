@@ -210,7 +210,7 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
   test('Done refills the window in a process that has no screens', async () => {
     await device.fillWindow();
     device.killApp();
-    await device.advanceTo('2027-01-15T13:00');
+    await device.advanceTo('2027-01-12T13:00');
     device.startHeadless();
     device.runtime.alerts.startHeadlessListening();
     await device.respondToLastAlert('done');
