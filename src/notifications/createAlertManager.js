@@ -38,7 +38,7 @@ export function createAlertManager({ services, database, onRemindersChanged }) {
     onOpenReminder: (reminderId) => openListeners.forEach((listener) => listener(reminderId)),
   });
   const permissionHandler = createPermissionHandler({
-    notifications,
+    services,
     statusStore,
     runOperation,
     onGranted: reconciler.rescheduleWindow,

@@ -1,5 +1,6 @@
 /** Keeps `statusStore.permission` current. `onGranted` runs when a missing permission is granted. */
-export function createPermissionHandler({ notifications, statusStore, runOperation, onGranted }) {
+export function createPermissionHandler({ services, statusStore, runOperation, onGranted }) {
+  const { notifications, linking } = services;
   let hasPrompted = false;
 
   async function publishPermission(permission) {
@@ -14,21 +15,28 @@ export function createPermissionHandler({ notifications, statusStore, runOperati
     return permission;
   }
 
-  async function promptIfAllowed({ shouldRepeat }) {
-    const { isGranted, canAskAgain } = await readPermission();
-    if (isGranted || !canAskAgain || (hasPrompted && !shouldRepeat)) return;
+  async function showPrompt() {
     hasPrompted = true;
-    await publishPermission(await notifications.requestPermission());
+    const { wasPromptBlocked, ...permission } = await notifications.requestPermission();
+    await publishPermission(permission);
+    return { wasPromptBlocked };
   }
 
   return {
     refreshPermission: () => runOperation('refreshPermission', readPermission),
 
+    /** Prompts, or opens the system settings if the OS shows no prompt. */
     requestPermission: () =>
-      runOperation('requestPermission', () => promptIfAllowed({ shouldRepeat: true })),
+      runOperation('requestPermission', async () => {
+        const { wasPromptBlocked } = await showPrompt();
+        if (wasPromptBlocked) await linking.openSettings('notifications');
+      }),
 
     /** Prompts unless this process already has. */
     requestPermissionOnce: () =>
-      runOperation('requestPermission', () => promptIfAllowed({ shouldRepeat: false })),
+      runOperation('requestPermission', async () => {
+        const { isGranted, canAskAgain } = await readPermission();
+        if (!isGranted && canAskAgain && !hasPrompted) await showPrompt();
+      }),
   };
 }

@@ -2,6 +2,7 @@ import { compareByFireAt } from '../../src/notifications/lib/alert.js';
 import { createEmitter } from './createEmitter.js';
 
 const MAX_PROMPT_COUNT = { android: 2, ios: 1 };
+const MAX_DELIVERED_COUNT = { android: 24, ios: Infinity };
 
 /** The OS's notification permission, tray and events. */
 export function createFakeNotificationService({ clock, platform }) {
@@ -18,20 +19,23 @@ export function createFakeNotificationService({ clock, platform }) {
   const listDelivered = () => [...deliveredById.values()].sort(compareByFireAt);
 
   function addToTray(notification) {
-    if (permission.isGranted) deliveredById.set(notification.notificationId, notification);
+    if (!permission.isGranted || deliveredById.size >= MAX_DELIVERED_COUNT[platform]) return;
+    deliveredById.set(notification.notificationId, notification);
   }
 
   const service = {
     getPermission: async () => permission,
 
     async requestPermission() {
-      if (permission.isGranted || !permission.canAskAgain) return permission;
+      if (permission.isGranted || !permission.canAskAgain) {
+        return { ...permission, wasPromptBlocked: !permission.isGranted };
+      }
       promptCount += 1;
       permission = {
         isGranted: promptAnswer,
         canAskAgain: promptAnswer || promptCount < MAX_PROMPT_COUNT[platform],
       };
-      return permission;
+      return { ...permission, wasPromptBlocked: false };
     },
 
     async configureAlerts(nextLabels) {

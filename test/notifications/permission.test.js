@@ -1,6 +1,7 @@
 import { createTestDevice, DAILY } from './support/createTestDevice.js';
 
 const GRANTED = { isGranted: true, canAskAgain: true };
+const BLOCKED = { isGranted: false, canAskAgain: false };
 
 let device;
 
@@ -31,19 +32,39 @@ describe('after a refusal', () => {
     expect(device.notifications.getPromptCount()).toBe(1);
   });
 
-  test('an explicit request prompts while the OS allows it', async () => {
-    const requestSpy = jest.spyOn(device.notifications, 'requestPermission');
-    await device.runtime.alerts.requestPermission();
+  test('an explicit request prompts again', async () => {
     await device.runtime.alerts.requestPermission();
 
-    expect(requestSpy).toHaveBeenCalledTimes(1);
-    expect(device.getStatus().permission).toEqual({ isGranted: false, canAskAgain: false });
+    expect(device.notifications.getPromptCount()).toBe(2);
+    expect(device.getStatus().permission).toEqual(BLOCKED);
+  });
+
+  test('a second refusal does not open the system settings', async () => {
+    await device.runtime.alerts.requestPermission();
+
+    expect(device.linking.openedSettingsPages).toEqual([]);
   });
 
   test('a grant in the system settings reschedules the window', async () => {
     device.notifications.setPermission(GRANTED);
 
     expect(await device.recordCalls(device.runtime.alerts.refreshPermission)).toHaveLength(60);
+  });
+});
+
+describe('when the OS has blocked the prompt since the permission was read', () => {
+  beforeEach(() => device.notifications.setPermission(BLOCKED));
+
+  test('an explicit request opens the system settings', async () => {
+    await device.runtime.alerts.requestPermission();
+
+    expect(device.linking.openedSettingsPages).toEqual(['notifications']);
+  });
+
+  test('a save does not open the system settings', async () => {
+    await device.addReminder();
+
+    expect(device.linking.openedSettingsPages).toEqual([]);
   });
 });
 

@@ -17,12 +17,24 @@ const FOREGROUND_BEHAVIOR = {
   shouldSetBadge: false,
 };
 
+const MIN_PROMPT_DURATION_MS = 700;
+
 // On Android 13+, `granted` stays true when notifications are switched off; `status` does not.
 // A request then shows no prompt, so only the system settings can help.
 function parsePermission({ status, granted, canAskAgain }) {
   const isGranted = status === 'granted';
   const isSwitchedOff = granted && !isGranted;
   return { isGranted, canAskAgain: canAskAgain && !isSwitchedOff };
+}
+
+// Android's `canAskAgain` is stored at the previous request, so it can be true when the OS will show
+// no prompt. That result equals a final refusal, except that it arrives before a user could answer.
+async function requestPermission() {
+  const startTime = Date.now();
+  const permission = parsePermission(await Notifications.requestPermissionsAsync());
+  const isImmediate = Date.now() - startTime < MIN_PROMPT_DURATION_MS;
+  const isBlocked = !permission.isGranted && !permission.canAskAgain;
+  return { ...permission, wasPromptBlocked: isBlocked && isImmediate };
 }
 
 function createChannel({ melodyId, name }) {
@@ -50,7 +62,7 @@ export function createNotificationService() {
   return {
     getPermission: async () => parsePermission(await Notifications.getPermissionsAsync()),
 
-    requestPermission: async () => parsePermission(await Notifications.requestPermissionsAsync()),
+    requestPermission,
 
     /** Creates or renames the action buttons and, on Android, one channel per melody. */
     async configureAlerts(labels) {

@@ -30,7 +30,26 @@ describe.each([
   ])('reads %j as isGranted %s, canAskAgain %s', async (permission, isGranted, canAskAgain) => {
     nativeMethod.mockResolvedValue(permission);
 
-    expect(await service[methodName]()).toEqual({ isGranted, canAskAgain });
+    expect(await service[methodName]()).toMatchObject({ isGranted, canAskAgain });
+  });
+});
+
+describe('a permission request', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    ['denied', 100, true],
+    ['denied', 2000, false],
+    ['granted', 100, false],
+  ])('%s after %i ms has wasPromptBlocked %s', async (status, durationMs, wasPromptBlocked) => {
+    const granted = status === 'granted';
+    Notifications.requestPermissionsAsync.mockImplementation(async () => {
+      jest.advanceTimersByTime(durationMs);
+      return { status, granted, canAskAgain: granted };
+    });
+
+    expect(await service.requestPermission()).toMatchObject({ wasPromptBlocked });
   });
 });
 
@@ -104,6 +123,16 @@ test('lists only the delivered notifications that belong to a reminder', async (
   ]);
 
   expect(await service.getDeliveredAlerts()).toEqual([ALERT]);
+});
+
+test("ignores Android's own group summary among the delivered notifications", async () => {
+  const request = {
+    identifier: 'expo-notifications://foreign_notifications?tag=ranker_group&id=2147483647',
+    content: { title: null, body: null, data: { 'android.showWhen': false } },
+  };
+  Notifications.getPresentedNotificationsAsync.mockResolvedValue([{ request }]);
+
+  expect(await service.getDeliveredAlerts()).toEqual([]);
 });
 
 test('dismisses by identifier', async () => {
