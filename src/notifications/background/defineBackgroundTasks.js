@@ -10,6 +10,7 @@ import { createOperationRunner } from '../createOperationRunner.js';
 const REFILL_TASK = 'refill-alerts';
 const RESPONSE_TASK = 'handle-alert-response';
 
+// Registering a stored task again does nothing, so a new interval needs a new `REFILL_TASK` name.
 const REFILL_INTERVAL_MINUTES = 3 * MINUTES_PER_HOUR;
 
 function defineRefillTask(alerts, runOperation) {
