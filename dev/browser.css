@@ -11,6 +11,15 @@
   scrollbar-width: none;
 }
 
+.phone :is(div, h1)[class*='font-'] {
+  zoom: var(--font-scale);
+}
+
+.phone :is(input, textarea) {
+  font-size: calc(16px * var(--font-scale));
+  line-height: 1.6;
+}
+
 .workbench {
   display: flex;
   flex: 1;

@@ -3,11 +3,16 @@ import './browser.css';
 import { setWasmUrl } from '@lottiefiles/dotlottie-react';
 import { Asset } from 'expo-asset';
 import { loadAsync } from 'expo-font';
-import { I18nManager, TextInput } from 'react-native';
+import { Dimensions, I18nManager, TextInput } from 'react-native';
 
 I18nManager.isRTL = true;
 I18nManager.getConstants = () => ({ isRTL: true });
 document.documentElement.dir = 'rtl';
+
+// `?fontScale=2` stands for the system's font size.
+const fontScale = Number(new URLSearchParams(window.location.search).get('fontScale') ?? 1);
+Dimensions.get('window').fontScale = fontScale;
+document.documentElement.style.setProperty('--font-scale', fontScale);
 
 // The bottom sheet's input calls this on blur; react-native-web has it under an older name.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;

@@ -72,6 +72,30 @@ export const SECONDARY_FLOWS = {
     }
   },
 
+  async captureLargeText(page, captureScreen) {
+    await openApp(page, { fontScale: 2 });
+    await loadSamples(page);
+    await captureScreen('large-text-list');
+    for (const [name, label] of Object.entries({
+      calendar: 'تقویم',
+      settings: 'تنظیمات',
+      help: 'راهنما',
+    })) {
+      await tapControl(page, label);
+      await captureScreen(`large-text-${name}`);
+      await tapControl(page, 'بازگشت');
+    }
+    await tapControl(page, /^زنگ به مادربزرگ/);
+    await captureScreen('large-text-detail');
+    await tapControl(page, 'تغییر زمان');
+    await captureScreen('large-text-quick-edit');
+    await tapControl(page, 'گزینه‌های بیشتر');
+    await tapControl(page, /^تکرار/);
+    await tapControl(page, 'روزهای هفته', 'radio');
+    await scrollDown(page, 350);
+    await captureScreen('large-text-editor');
+  },
+
   async captureErrors(page, captureScreen) {
     await page.evaluate(() => window.yadaneh.reminderStore.setState({ reminders: null }));
     await captureScreen('error-render');

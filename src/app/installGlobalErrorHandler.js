@@ -18,4 +18,11 @@ export function installGlobalErrorHandler(reportCrash) {
     if (isFatal) await waitWithTimeout(delivery, FATAL_REPORT_TIMEOUT_MS);
     previousHandler(error, isFatal);
   });
+  // React Native tracks unhandled rejections only in a development build.
+  if (!__DEV__) {
+    globalThis.HermesInternal.enablePromiseRejectionTracker({
+      allRejections: true,
+      onUnhandled: (_id, error) => reportCrash(error, { operation: 'handleRejection' }),
+    });
+  }
 }

@@ -15,7 +15,7 @@ import { DefaultMelodyScreen } from '../../features/settings/screens/DefaultMelo
 import { SettingsScreen } from '../../features/settings/screens/SettingsScreen.jsx';
 import { usePalette } from '../../shared/hooks/usePalette.js';
 import { useRuntime } from '../../shared/hooks/useRuntime.js';
-import { ROUTES } from '../../shared/lib/routes.js';
+import { ROUTES, STACK_SCREEN_OPTIONS } from '../../shared/lib/routes.js';
 import { useHiddenSplashScreen } from '../hooks/useHiddenSplashScreen.js';
 import { startLifecycle } from '../startLifecycle.js';
 import { openReminderFromAlert } from './openReminderFromAlert.js';
@@ -49,7 +49,7 @@ export function AppNavigator() {
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
         <Stack.Screen name={ROUTES.reminderList} component={ReminderListScreen} />
         <Stack.Screen name={ROUTES.reminderDetail} component={ReminderDetailScreen} />
         <Stack.Screen name={ROUTES.reminderEditor} component={EditorNavigator} />

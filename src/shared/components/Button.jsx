@@ -26,7 +26,7 @@ export function Button({
       disabled={isDisabled}
       onPress={onPress}
       className={clsx(
-        'min-h-control flex-row items-center justify-center gap-2 rounded-control border px-3 py-2',
+        'min-h-control flex-row items-center justify-center gap-2 rounded-control border px-3 py-2 narrow:gap-1.5 narrow:px-2',
         containerClass,
         className,
       )}

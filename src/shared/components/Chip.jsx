@@ -33,7 +33,7 @@ export function Chip({
     >
       <View
         className={clsx(
-          'min-h-9 min-w-target flex-row items-center justify-center gap-1.5 rounded-chip px-3 py-1',
+          'min-h-9 min-w-target flex-row items-center justify-center gap-1.5 rounded-chip px-3 py-1 narrow:px-2.5',
           containerClass,
         )}
       >

@@ -20,7 +20,7 @@ export function Dialog({ title, message, confirmLabel, cancelLabel, onAnswer }) 
     <Animated.View entering={FADE_IN} style={StyleSheet.absoluteFill}>
       <View
         role="alertdialog"
-        aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={cancelDialog}
         className="flex-1 justify-center px-7 py-16"
       >

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
-import { useIsLargeText } from '../hooks/useIsLargeText.js';
+import { useIsCompactWidth } from '../hooks/useIsCompactWidth.js';
 import { usePalette } from '../hooks/usePalette.js';
 import { Card } from './Card.jsx';
 import { DashedLine } from './DashedLine.jsx';
@@ -10,7 +10,7 @@ import { Typography } from './Typography.jsx';
 /** The mascot with a speech bubble: a small `caption` above the text in `children`. */
 export function MascotMessage({ pose, caption, children }) {
   const palette = usePalette();
-  const isLargeText = useIsLargeText();
+  const isCompactWidth = useIsCompactWidth();
   return (
     <View>
       <View accessible className="flex-row items-center">
@@ -25,7 +25,7 @@ export function MascotMessage({ pose, caption, children }) {
             <Path d="M9 0 1 8l8 8" fill={palette.surface} stroke={palette.border} />
           </Svg>
         </View>
-        <Mascot pose={pose} size={isLargeText ? 'small' : 'medium'} />
+        <Mascot pose={pose} size={isCompactWidth ? 'small' : 'medium'} />
       </View>
       <DashedLine className="pt-1" />
     </View>

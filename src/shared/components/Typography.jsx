@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 // eslint-disable-next-line no-restricted-imports -- This is the wrapper that the rule names.
-import { Text } from 'react-native';
+import { PixelRatio, Text } from 'react-native';
 
 const VARIANT_CLASSES = {
   display: 'text-display',
@@ -22,6 +22,9 @@ const COLOR_CLASSES = {
   warning: 'text-warning',
 };
 
+// Android 14 scales a line height less than its font size, so enlarged lines would touch.
+const NATURAL_LINE_HEIGHT = { lineHeight: undefined };
+
 export const MAX_FONT_SCALE = 2;
 
 export function Typography({
@@ -37,6 +40,7 @@ export function Typography({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       // Android's default strategy can clip the last word of a label as wide as its text.
       textBreakStrategy="simple"
+      style={PixelRatio.getFontScale() > 1 ? NATURAL_LINE_HEIGHT : undefined}
       className={clsx(
         VARIANT_CLASSES[variant],
         WEIGHT_CLASSES[weight],

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useRuntime } from '../../../shared/hooks/useRuntime.js';
+import { sortContacts } from '../lib/sortContacts.js';
 
 const READABLE_STATUSES = ['granted', 'limited'];
 
@@ -9,7 +10,7 @@ async function readContacts(contactService, shouldPrompt) {
     permission = await contactService.requestPermission();
   }
   if (!READABLE_STATUSES.includes(permission.status)) return { status: 'denied' };
-  const contacts = await contactService.listContacts();
+  const contacts = sortContacts(await contactService.listContacts());
   return { status: 'ready', contacts, isLimited: permission.status === 'limited' };
 }
 

@@ -1,8 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardController } from 'react-native-keyboard-controller';
 import { Button } from '../../../shared/components/Button.jsx';
 import { FieldError } from '../../../shared/components/FieldError.jsx';
 import { Screen } from '../../../shared/components/Screen.jsx';
@@ -19,6 +19,13 @@ import { EditorStoreContext, useEditor } from '../hooks/useEditor.js';
 // The footer rides on the keyboard, so a focused field has to clear both.
 const FOCUSED_FIELD_CLEARANCE = 2 * (tokens.spacing.control + tokens.spacing.gutter);
 
+async function scrollToEdge(scrollViewRef, edge) {
+  // While the keyboard closes, the scroll view sets its own position on every frame.
+  await KeyboardController.dismiss();
+  if (edge === 'end') scrollViewRef.current?.scrollToEnd();
+  else scrollViewRef.current?.scrollTo({ y: 0 });
+}
+
 export function EditorFormScreen({ navigation }) {
   const { t } = useTranslation();
   const editorStore = useContext(EditorStoreContext);
@@ -31,11 +38,10 @@ export function EditorFormScreen({ navigation }) {
   const [isSaved, setIsSaved] = useState(false);
 
   function showErrors(errors) {
-    Keyboard.dismiss();
     editorStore.getState().showErrors(errors);
     // No row above the first error stays expanded, so only the note's is off the first screenful.
-    if (Object.keys(errors).every((field) => field === 'note')) scrollViewRef.current.scrollToEnd();
-    else scrollViewRef.current.scrollTo({ y: 0 });
+    const isOnlyNoteInvalid = Object.keys(errors).every((field) => field === 'note');
+    scrollToEdge(scrollViewRef, isOnlyNoteInvalid ? 'end' : 'start');
   }
 
   const saveDraft = useDraftSaver({
@@ -50,7 +56,7 @@ export function EditorFormScreen({ navigation }) {
 
   // Expanding a row collapses another, which could otherwise leave the new panel above the screen.
   useEffect(() => {
-    if (expandedSection) scrollViewRef.current.scrollTo({ y: 0 });
+    if (expandedSection) scrollToEdge(scrollViewRef, 'start');
   }, [expandedSection]);
 
   useEffect(() => {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useRuntime } from '../../../shared/hooks/useRuntime.js';
 import { readClock } from '../../../shared/lib/clock.js';
 import { findNextTimeOfDay } from '../../../shared/lib/localDateTime.js';
-import { ROUTES } from '../../../shared/lib/routes.js';
+import { ROUTES, STACK_SCREEN_OPTIONS } from '../../../shared/lib/routes.js';
 import { getDefaultTimeOfDay } from '../../../shared/lib/settingsSchema.js';
 import { EditorStoreContext } from '../hooks/useEditor.js';
 import { createDraft, extractDraft } from '../lib/draft.js';
@@ -42,7 +42,7 @@ export function EditorNavigator({ route }) {
 
   return (
     <EditorStoreContext value={editorStore}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
         <Stack.Screen name={ROUTES.editorForm} component={EditorFormScreen} />
         <Stack.Screen name={ROUTES.editorMelody} component={EditorMelodyScreen} />
         <Stack.Screen name={ROUTES.editorContacts} component={EditorContactsScreen} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { AddButton } from '../../../shared/components/AddButton.jsx';
 import { Screen } from '../../../shared/components/Screen.jsx';
 import { ROUTES } from '../../../shared/lib/routes.js';
@@ -20,7 +21,11 @@ export function ReminderListScreen() {
   const [query, setQuery] = useState(null);
   const [sheetProps, setSheetProps] = useState(null);
   const openQuickAdd = () => setSheetProps({});
-  const openQuickEdit = useCallback((reminder) => setSheetProps({ reminder }), []);
+  const openQuickEdit = useCallback((reminder) => {
+    // A sheet does not avoid a keyboard that the search field has already opened.
+    Keyboard.dismiss();
+    setSheetProps({ reminder });
+  }, []);
   const actions = useReminderActions(openQuickEdit);
 
   return (
@@ -32,7 +37,7 @@ export function ReminderListScreen() {
       ) : (
         <SearchHeader query={query} onChangeQuery={setQuery} onClose={() => setQuery(null)} />
       )}
-      {reminders.length === 0 && !query ? (
+      {reminders.length === 0 && query === null ? (
         <FirstRunState onAdd={openQuickAdd} />
       ) : (
         <ReminderList reminders={reminders} query={query} actions={actions} />

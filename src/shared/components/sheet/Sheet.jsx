@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -19,6 +19,7 @@ import { SheetScrim } from './SheetScrim.jsx';
  * the scrim and the back button close it only if that resolves to true, and dragging does not.
  */
 export function Sheet({ ref, title, headerAction, confirmDismiss, onClosed, children }) {
+  const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const { hideSnackbar } = useSnackbar();
   const paddingBottom = useBottomPadding();
@@ -46,11 +47,20 @@ export function Sheet({ ref, title, headerAction, confirmDismiss, onClosed, chil
   }
 
   useEffect(() => hideSnackbar(), [hideSnackbar]);
+  // iOS's back swipe would remove the screen, and the sheet's input with it.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
   useImperativeHandle(ref, () => ({ closeSheet }));
   useBackButton(useIsFocused(), requestDismiss);
 
   return (
-    <View aria-modal onAccessibilityEscape={requestDismiss} className="absolute inset-0">
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={requestDismiss}
+      className="absolute inset-0"
+    >
       <SheetScrim animatedIndex={animatedIndex} onPress={requestDismiss} />
       <BottomSheet
         ref={bottomSheetRef}
@@ -58,6 +68,7 @@ export function Sheet({ ref, title, headerAction, confirmDismiss, onClosed, chil
         animationConfigs={TIMING}
         topInset={top}
         enablePanDownToClose={!confirmDismiss}
+        enableHandlePanningGesture={!isClosing}
         // Vertical drags in the content belong to the wheel.
         enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"

@@ -22,7 +22,7 @@ export function DateWheels({ value, onChange }) {
         value={value.day}
         formatValue={(day) => formatNumber(day, t)}
         onChange={(day) => changeFields({ day })}
-        className="flex-[5]"
+        className="flex-[6]"
       />
       <Wheel
         label={t('dates.fields.month')}
@@ -31,7 +31,7 @@ export function DateWheels({ value, onChange }) {
         value={value.month}
         formatValue={(month) => t(`dates.months.${month}`)}
         onChange={(month) => changeFields({ month })}
-        className="flex-[9]"
+        className="flex-[10]"
       />
       <Wheel
         label={t('dates.fields.year')}

@@ -18,7 +18,7 @@ export function TimeWheels({ value, onChange }) {
         value={value[field]}
         formatValue={(number) => formatNumber(padTwoDigits(number), t)}
         onChange={(number) => onChange({ ...value, [field]: number })}
-        className="min-w-target max-w-20 flex-[5]"
+        className="max-w-20 flex-[6]"
       />
     );
   }

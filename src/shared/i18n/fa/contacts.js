@@ -25,7 +25,7 @@ export const contacts = {
     message: 'بخش دیگری از نام یا شماره را بنویسید.',
   },
   limited: {
-    message: 'فقط مخاطبان انتخابی شما را می‌بینیم',
+    message: 'دسترسی محدود است',
     action: 'انتخاب بیشتر',
   },
   actions: {

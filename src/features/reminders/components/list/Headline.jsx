@@ -38,7 +38,7 @@ export function Headline({ reminders, overdueCount }) {
   return (
     <MascotMessage pose="idle" caption={t('reminders.headline.next')}>
       <View className="flex-row flex-wrap gap-x-1">
-        <Typography weight="medium" numberOfLines={1} className="max-w-full">
+        <Typography weight="medium" numberOfLines={2} className="max-w-full">
           {t('reminders.headline.nextTitle', { title: isolateUserText(soonest.reminder.title) })}
         </Typography>
         <Typography weight="medium" color="primary">

@@ -18,6 +18,8 @@ export function SwipeActions({ itemId, actions, onAction, children }) {
   // The list recycles rows, so one left open would show its buttons for another item.
   useEffect(() => {
     swipeableRef.current.reset();
+    // `reset` leaves the open row's tap gesture enabled, which would swallow every press.
+    swipeableRef.current.close();
   }, [itemId]);
 
   function pressAction(name) {

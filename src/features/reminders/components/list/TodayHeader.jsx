@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../../../shared/components/IconButton.jsx';
 import { Typography } from '../../../../shared/components/Typography.jsx';
+import { useIsCompactWidth } from '../../../../shared/hooks/useIsCompactWidth.js';
 import { useNow } from '../../../../shared/hooks/useNow.js';
 import { formatDay } from '../../../../shared/i18n/formatters.js';
 import { getDayNumber } from '../../../../shared/lib/localDateTime.js';
@@ -21,6 +22,7 @@ const LINKS = [
 export function TodayHeader({ onSearch }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompactWidth = useIsCompactWidth();
   const todayNumber = getDayNumber(useNow().localDateTime);
   return (
     <View className="flex-row items-center py-2 pe-2 ps-gutter">
@@ -29,7 +31,7 @@ export function TodayHeader({ onSearch }) {
           {formatDay(todayNumber, t, 'weekday')}
         </Typography>
         <Typography variant="heading" weight="bold" numberOfLines={1} adjustsFontSizeToFit>
-          {formatDay(todayNumber, t, 'dayMonthYear')}
+          {formatDay(todayNumber, t, isCompactWidth ? 'dayMonth' : 'dayMonthYear')}
         </Typography>
       </View>
       <IconButton icon={Search} label={t('reminders.list.search')} onPress={onSearch} />

@@ -36,7 +36,9 @@ export function QuickSheet({ reminder, initialStartAt, onClosed }) {
       ? extractDraft(reminder)
       : createDraft({ startAt: initialStartAt ?? findNextFullHour(now) }, settings),
   );
-  const [form, setForm] = useState(() => createQuickForm(initialDraft, { isParsing: !reminder }));
+  const [form, setForm] = useState(() =>
+    createQuickForm(initialDraft, { isParsing: !reminder, isDayPicked: Boolean(initialStartAt) }),
+  );
   const [errors, setErrors] = useState({});
   const draft = buildQuickDraft(form, initialDraft);
   const hasChanges = hasDraftChanged(draft, initialDraft);
@@ -47,8 +49,7 @@ export function QuickSheet({ reminder, initialStartAt, onClosed }) {
   });
 
   function changeText(text) {
-    const { defaultHour, defaultMinute } = settings;
-    setForm(applyText(form, text, { now, defaultHour, defaultMinute }));
+    setForm(applyText(form, text, { now, settings }));
     setErrors({});
   }
 

@@ -5,7 +5,7 @@ import {
 } from '../../../../shared/lib/localDateTime.js';
 import { isValidSchedule } from '../../../recurrence/lib/scheduleSchema.js';
 import { selectClusters } from './clusterSelection.js';
-import { hasRepeat } from './fields.js';
+import { hasDate, hasRepeat, hasTime } from './fields.js';
 import { normalizeWords } from './normalizer.js';
 import { scanPhrases } from './phraseScanner.js';
 import { resolveOneOff } from './resolvers/oneOff.js';
@@ -18,6 +18,14 @@ export const MAX_PARSED_TEXT_LENGTH = 300;
 // No single schedule needs more phrases, and selecting among them takes quadratic time.
 const MAX_PHRASE_COUNT = 12;
 const EMPTY_SCHEDULE = { startAt: null, repeat: null, endDate: null, occurrenceLimit: null };
+
+/** Puts a time or a repeat that names no day on `defaultDayNumber`, if that is after today. */
+function applyDefaultDay(fields, { now, defaultDayNumber = getDayNumber(now) }) {
+  const dayOffset = defaultDayNumber - getDayNumber(now);
+  const hasOwnDay = hasDate(fields) || fields.start || fields.minuteOffset;
+  const needsDay = !hasOwnDay && (hasTime(fields) || hasRepeat(fields));
+  return needsDay && dayOffset > 0 ? { ...fields, dayOffset } : fields;
+}
 
 function resolveSchedule(fields, { now, defaultHour, defaultMinute }) {
   if (fields.isUnsupported) return null;
@@ -45,6 +53,6 @@ export function parseReminderText(text, options) {
   const phrases = scanPhrases(tokens);
   if (phrases.length > MAX_PHRASE_COUNT) return unparsedResult;
   const { clusters, fields } = selectClusters(tokens, phrases);
-  const schedule = resolveSchedule(fields, options);
+  const schedule = resolveSchedule(applyDefaultDay(fields, options), options);
   return schedule ? { title: extractTitle(text, tokens, clusters), ...schedule } : unparsedResult;
 }
