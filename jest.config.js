@@ -32,6 +32,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ['<rootDir>/test/**/*.test.jsx'],
+    testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.jsx$'],
     testEnvironment: '<rootDir>/test/support/nativeEnvironment.js',
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],

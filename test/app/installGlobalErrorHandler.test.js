@@ -12,6 +12,8 @@ function setUpHandler({ deliveryMs }) {
       globalHandler = handler;
     },
   };
+  globalThis.__DEV__ = false;
+  globalThis.HermesInternal = { enablePromiseRejectionTracker: jest.fn() };
   const reportCrash = jest.fn(() => new Promise((resolve) => setTimeout(resolve, deliveryMs)));
   installGlobalErrorHandler(reportCrash);
   return { handleError: globalHandler, previousHandler, reportCrash };
@@ -49,4 +51,13 @@ test.each([
   expect(previousHandler).not.toHaveBeenCalled();
   await jest.advanceTimersByTimeAsync(1);
   expect(previousHandler.mock.calls).toEqual([[ERROR, true]]);
+});
+
+test('reports an unhandled rejection in a release build', () => {
+  const { reportCrash } = setUpHandler({ deliveryMs: 300 });
+  const [{ onUnhandled }] = globalThis.HermesInternal.enablePromiseRejectionTracker.mock.lastCall;
+
+  onUnhandled(1, ERROR);
+
+  expect(reportCrash).toHaveBeenCalledWith(ERROR, { operation: 'handleRejection' });
 });

@@ -13,6 +13,8 @@ import { DEFAULT_SETTINGS } from '../../src/shared/lib/settingsSchema.js';
 export const NOW = '2027-01-08T14:20';
 export const NOW_INSTANT = '2027-01-08T10:50:00.000Z';
 
+export const DAILY = { kind: 'daily', interval: 1 };
+
 /** Converts Jalali `1405/10/18 14:20` to a local date-time. */
 export function parseJalaliDateTime(text) {
   const [date, time] = text.split(' ');

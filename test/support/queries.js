@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { FadingCell } from '../../src/features/reminders/components/list/FadingCell.jsx';
 
 const DIRECTION_MARKS = /[\u200E\u200F\u2066-\u2069]/g;
 
-export function removeDirectionMarks(text) {
+function removeDirectionMarks(text) {
   return text.replace(DIRECTION_MARKS, '');
 }
 
@@ -21,15 +22,15 @@ export function listShownOccurrences() {
 
 /** Returns the titles of the list's rows, from top to bottom. */
 export function listRowTitles() {
+  // Recycled cells are positioned by index, in any tree order.
   return screen
-    .queryAllByRole('switch')
+    .UNSAFE_queryAllByType(FadingCell)
+    .sort((first, second) => first.props.index - second.props.index)
+    .flatMap((cell) => within(cell).queryAllByRole('switch'))
     .map(({ props }) => props.accessibilityLabel.replace('روشن بودن ', ''));
 }
 
-export function getWheel(label) {
-  return screen.getByRole('adjustable', { name: label });
-}
-
-export function readWheel(label) {
-  return getWheel(label).props['aria-valuetext'];
+/** Returns the value of each visible wheel, from right to left. */
+export function listWheelValues() {
+  return screen.queryAllByRole('adjustable').map(({ props }) => props['aria-valuetext']);
 }

@@ -35,6 +35,12 @@ export async function launchApp(services, { fontScale = 1, wrapper } = {}) {
         return services.alertScheduler.fireDueAlerts();
       }),
 
+    failNextTransaction() {
+      jest
+        .spyOn(runtime.database, 'runTransaction')
+        .mockRejectedValueOnce(new Error('Disk is full'));
+    },
+
     endProcess() {
       screen.unmount();
       services.notifications.endProcess();

@@ -3,13 +3,18 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { dates } from '../../src/shared/i18n/fa/dates.js';
 import { parseTypedInteger } from '../../src/shared/lib/text.js';
-import { getWheel } from './queries.js';
 import { runAndSettle, settleApp } from './settleApp.js';
 
 const MONTH_NAMES = Object.values(dates.months);
 
 export async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
+  await settleApp();
+}
+
+/** For a control whose visible text is also another control's. */
+export async function pressLabel(label) {
+  fireEvent.press(screen.getByLabelText(label));
   await settleApp();
 }
 
@@ -31,7 +36,7 @@ export async function runRowAction(title, actionName) {
 
 /** Steps a wheel to `targetValue`, as a screen reader does. */
 export async function turnWheel(label, targetValue) {
-  const wheel = getWheel(label);
+  const wheel = screen.getByRole('adjustable', { name: label });
   const text = wheel.props['aria-valuetext'];
   const stepCount = targetValue - (parseTypedInteger(text) ?? MONTH_NAMES.indexOf(text) + 1);
   const nativeEvent = { actionName: stepCount > 0 ? 'increment' : 'decrement' };

@@ -3,9 +3,7 @@ import {
   findNextOccurrence,
   getOccurrenceNumber,
 } from '../../../src/features/recurrence/lib/occurrences.js';
-import { buildReminder, listJalaliDates } from '../../support/builders.js';
-
-const DAILY = { kind: 'daily', interval: 1 };
+import { buildReminder, listJalaliDates, DAILY } from '../../support/builders.js';
 
 test('a one-off has one occurrence', () => {
   expect(listJalaliDates(buildReminder(), { maxCount: 5 })).toEqual(['1405/10/19']);

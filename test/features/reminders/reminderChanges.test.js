@@ -1,13 +1,12 @@
 import { applyDraft } from '../../../src/features/reminders/lib/reminderChanges.js';
 import { DEFAULT_SETTINGS } from '../../../src/shared/lib/settingsSchema.js';
-import { buildContactTag, buildDraft, buildReminder } from '../../support/builders.js';
+import { buildContactTag, buildDraft, buildReminder, DAILY } from '../../support/builders.js';
 
 const LATER = {
   instant: '2027-01-08T12:30:00.000Z',
   localDateTime: '2027-01-08T16:00',
   timeZone: 'Asia/Tehran',
 };
-const DAILY = { kind: 'daily', interval: 1 };
 const ALERT_STATE = {
   skippedOccurrences: ['2027-01-10T09:00'],
   snoozedUntil: '2027-01-08T13:00:00.000Z',

@@ -1,7 +1,6 @@
 import { validateDraft } from '../../../src/features/reminders/lib/validateDraft.js';
-import { buildDraft, buildReminder, NOW } from '../../support/builders.js';
+import { buildDraft, buildReminder, NOW, DAILY } from '../../support/builders.js';
 
-const DAILY = { kind: 'daily', interval: 1 };
 const PAST = '1405/10/01 09:00';
 
 test.each([
