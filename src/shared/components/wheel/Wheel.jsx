@@ -5,9 +5,8 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { createRange } from '../../lib/collections.js';
 import { WheelItem } from './WheelItem.jsx';
 import { useWheelMotion } from './useWheelMotion.js';
-import { useWheelRowHeight, VISIBLE_ROW_COUNT, wrapIndex } from './wheelGeometry.js';
+import { useWheelGeometry, wrapIndex } from './wheelGeometry.js';
 
-const ROWS_ABOVE_CENTER = Math.floor(VISIBLE_ROW_COUNT / 2);
 // Rows beyond the visible ones keep a fast fling filled while React catches up.
 const RENDERED_ROWS_PER_SIDE = 7;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -24,7 +23,7 @@ export function Wheel({
   onChange,
 }) {
   const itemCount = max - min + 1;
-  const rowHeight = useWheelRowHeight();
+  const { rowHeight, rowsPerSide, wheelHeight } = useWheelGeometry();
   const hasIndex = (index) => isLooping || (index >= 0 && index < itemCount);
   const getValueAt = (index) => min + wrapIndex(index, itemCount);
 
@@ -32,11 +31,10 @@ export function Wheel({
     selectedIndex: value - min,
     itemCount,
     isLooping,
-    rowHeight,
     onSelect: (index) => onChange(getValueAt(index)),
   });
   const scrollStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (ROWS_ABOVE_CENTER - position.get()) * rowHeight }],
+    transform: [{ translateY: (rowsPerSide - position.get()) * rowHeight }],
   }));
 
   function stepValue({ nativeEvent }) {
@@ -60,7 +58,7 @@ export function Wheel({
       className={clsx('overflow-hidden', className)}
     >
       <GestureDetector gesture={gesture}>
-        <View aria-hidden collapsable={false} style={{ height: VISIBLE_ROW_COUNT * rowHeight }}>
+        <View aria-hidden collapsable={false} style={{ height: wheelHeight }}>
           <Animated.View style={[{ height: rowHeight }, scrollStyle]}>
             {renderedIndexes.map((index) => (
               <WheelItem
@@ -68,7 +66,7 @@ export function Wheel({
                 text={formatValue(getValueAt(index))}
                 top={index * rowHeight}
                 height={rowHeight}
-                distance={Math.min(ROWS_ABOVE_CENTER, Math.abs(index - centerIndex))}
+                distance={Math.min(rowsPerSide, Math.abs(index - centerIndex))}
               />
             ))}
           </Animated.View>

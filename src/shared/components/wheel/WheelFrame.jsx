@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { useWheelRowHeight } from './wheelGeometry.js';
+import { useWheelGeometry } from './wheelGeometry.js';
 
 /** Lays wheels side by side over one band that marks the selected row. */
 export function WheelFrame({ children }) {
-  const height = useWheelRowHeight();
+  const height = useWheelGeometry().rowHeight;
   return (
     <View className="justify-center">
       <View className="absolute w-full rounded-inner bg-primary-soft" style={{ height }} />

@@ -10,7 +10,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import { useSelectionFeedback } from '../../hooks/useSelectionFeedback.js';
 import { TIMING } from '../../styles/motion.js';
-import { VISIBLE_ROW_COUNT, wrapIndex } from './wheelGeometry.js';
+import { useWheelGeometry, wrapIndex } from './wheelGeometry.js';
 
 // Smaller than a scroll view's threshold, so that the wheel wins a drag that starts on it.
 const DRAG_THRESHOLD = 4;
@@ -22,7 +22,8 @@ const SETTLE_MS_PER_ROW = 30;
  * nearest whole one; both are unbounded if `isLooping`. `onSelect(index)` is called on release,
  * with the row that the wheel will stop on, so a save never reads an intermediate value.
  */
-export function useWheelMotion({ selectedIndex, itemCount, isLooping, rowHeight, onSelect }) {
+export function useWheelMotion({ selectedIndex, itemCount, isLooping, onSelect }) {
+  const { rowHeight, wheelHeight } = useWheelGeometry();
   const playSelectionFeedback = useSelectionFeedback();
   const position = useSharedValue(selectedIndex);
   const isUserDriven = useSharedValue(false);
@@ -75,7 +76,7 @@ export function useWheelMotion({ selectedIndex, itemCount, isLooping, rowHeight,
     });
 
   const tapGesture = Gesture.Tap().onEnd(({ y }) => {
-    settleAt(position.get() + y / rowHeight - VISIBLE_ROW_COUNT / 2);
+    settleAt(position.get() + (y - wheelHeight / 2) / rowHeight);
   });
 
   return { position, centerIndex, gesture: Gesture.Race(panGesture, tapGesture) };

@@ -1,14 +1,16 @@
 import { useWindowDimensions } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { MAX_FONT_SCALE } from '../Typography.jsx';
-
-export const VISIBLE_ROW_COUNT = 5;
 
 const MIN_ROW_HEIGHT = 40;
 const TEXT_HEIGHT = 28;
 
-export function useWheelRowHeight() {
-  const { fontScale } = useWindowDimensions();
-  return Math.max(MIN_ROW_HEIGHT, Math.round(TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE)));
+/** `rowsPerSide` counts the visible rows above, and below, the selected one. */
+export function useWheelGeometry() {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const rowsPerSide = useIsLargeText() ? 1 : 2;
+  const rowHeight = Math.max(MIN_ROW_HEIGHT, Math.round(TEXT_HEIGHT * fontScale));
+  return { rowHeight, rowsPerSide, wheelHeight: (2 * rowsPerSide + 1) * rowHeight };
 }
 
 /** Maps any integer to the range 0 to `itemCount - 1`. */
