@@ -8,30 +8,33 @@ function foldSearchText(text) {
 }
 
 /**
- * Returns `searchItems(items, query)`, which keeps the items whose texts hold every word of the
- * query. Items must be immutable: each one's `listTexts(item)` is folded once and cached.
+ * Returns `getSearchKey(item)`. Items must be immutable: each one's `listTexts(item)` is folded
+ * once and cached.
  */
-export function createSearch(listTexts) {
+export function createSearchKeyGetter(listTexts) {
   const searchKeys = new WeakMap();
-
-  function getSearchKey(item) {
+  return function getSearchKey(item) {
     let searchKey = searchKeys.get(item);
     if (searchKey === undefined) {
       searchKey = foldSearchText(listTexts(item).join('|'));
       searchKeys.set(item, searchKey);
     }
     return searchKey;
-  }
-
-  return function searchItems(items, query) {
-    // An empty query is one empty term. It matches everything, and fills the cache before typing.
-    return query
-      .trim()
-      .split(/\s+/)
-      .map(foldSearchText)
-      .reduce(
-        (matches, term) => matches.filter((item) => getSearchKey(item).includes(term)),
-        items,
-      );
   };
+}
+
+/** Keeps the `items` whose search key holds every word of `query`. */
+export function filterByQuery(items, query, getSearchKey) {
+  // An empty query is one empty term. It matches everything, and fills the cache before typing.
+  return query
+    .trim()
+    .split(/\s+/)
+    .map(foldSearchText)
+    .reduce((matches, term) => matches.filter((item) => getSearchKey(item).includes(term)), items);
+}
+
+/** Returns `searchItems(items, query)` over the texts that `listTexts(item)` returns. */
+export function createSearch(listTexts) {
+  const getSearchKey = createSearchKeyGetter(listTexts);
+  return (items, query) => filterByQuery(items, query, getSearchKey);
 }

@@ -1,21 +1,25 @@
 import { compareStrings, groupBy } from '../../../shared/lib/collections.js';
-import { getDayNumber } from '../../../shared/lib/localDateTime.js';
-import { createSearch } from '../../../shared/lib/search.js';
+import { buildLocalDateTime, getDayNumber } from '../../../shared/lib/localDateTime.js';
+import { createSearchKeyGetter, filterByQuery } from '../../../shared/lib/search.js';
 import { findNextAlertTime, findPendingSnooze } from './nextAlert.js';
 
 export const FILTERS = ['all', 'active', 'paused', 'finished'];
 
 // Sorts after every local date-time.
 const NO_ALERT_TIME = '~';
+const MIDNIGHT = { hour: 0, minute: 0 };
 
 // A tagged name is part of its note's text.
-export const searchReminders = createSearch(({ title, note }) => [title, note]);
+const getSearchKey = createSearchKeyGetter(({ title, note }) => [title, note]);
 
-function getSectionName(alertTime, todayNumber) {
+export function searchReminders(reminders, query) {
+  return filterByQuery(reminders, query, getSearchKey);
+}
+
+function getSectionName(alertTime, todayEnd, tomorrowEnd) {
   if (alertTime === NO_ALERT_TIME) return 'expired';
-  const dayOffset = getDayNumber(alertTime) - todayNumber;
-  if (dayOffset <= 0) return 'today';
-  return dayOffset === 1 ? 'tomorrow' : 'later';
+  if (alertTime < todayEnd) return 'today';
+  return alertTime < tomorrowEnd ? 'tomorrow' : 'later';
 }
 
 function createRowItem(reminder, now) {
@@ -34,8 +38,12 @@ function createSectionItem(name) {
 
 function buildDaySections(rows, now) {
   const todayNumber = getDayNumber(now.localDateTime);
+  const todayEnd = buildLocalDateTime(todayNumber + 1, MIDNIGHT);
+  const tomorrowEnd = buildLocalDateTime(todayNumber + 2, MIDNIGHT);
   rows.sort((first, second) => compareStrings(first.alertTime, second.alertTime));
-  const rowsBySection = groupBy(rows, ({ alertTime }) => getSectionName(alertTime, todayNumber));
+  const rowsBySection = groupBy(rows, ({ alertTime }) =>
+    getSectionName(alertTime, todayEnd, tomorrowEnd),
+  );
   return [...rowsBySection].flatMap(([name, sectionRows]) => [
     createSectionItem(name),
     ...sectionRows,
@@ -79,4 +87,27 @@ export function buildListItems(reminders, { filter, isSearching, isFinishedExpan
     },
     ...(isFinishedExpanded ? sortLatestFirst(finishedRows) : []),
   ];
+}
+
+/** Indexes the sorted `items` of `buildListItems` by section, so that a keystroke only filters. */
+export function buildSearchIndex(items) {
+  const sections = [];
+  for (const item of items) {
+    if (item.type === 'row') {
+      sections.at(-1).entries.push({ row: item, searchKey: getSearchKey(item.reminder) });
+    } else {
+      sections.push({ header: item, entries: [] });
+    }
+  }
+  return sections;
+}
+
+/** Returns the rows of `searchIndex` that match `query`, each under its section's header. */
+export function searchListItems(searchIndex, query) {
+  let items = [];
+  for (const { header, entries } of searchIndex) {
+    const rows = filterByQuery(entries, query, ({ searchKey }) => searchKey).map(({ row }) => row);
+    if (rows.length > 0) items = items.concat(header, rows);
+  }
+  return items;
 }
