@@ -1,54 +1,76 @@
 // The state of the quick sheet:
-//   text         what the user typed
-//   wheelStartAt the time that applies when the text gives none
-//   isDayPicked  whether the user chose `wheelStartAt`'s day, which a typed time then keeps
-//   reading      what the parser found in `text`, or null
-//   overrideAt   a time picked after the reading, which wins until the text gives another
-//   isParsing    false in quick edit, and once the user has dismissed a reading
+//   text               what the user typed
+//   reading            the title and schedule found in `text`, or null
+//   wheelStartAt       the start that applies when there is no reading
+//   dayPick, timePick  the user's last choice of each, as `{ startAt, text }` at that moment
+//   isParsing          false in quick edit, and once the user has dismissed a reading
+// For the day and for the time separately, whichever the user gave last wins: a pick or the text.
 import { dequal } from 'dequal/lite';
-import { getDayNumber } from '../../../shared/lib/localDateTime.js';
-import { extractSchedule } from './draft.js';
+import {
+  buildLocalDateTime,
+  getDayNumber,
+  getTimeOfDay,
+} from '../../../shared/lib/localDateTime.js';
+import { getDefaultTimeOfDay } from '../../../shared/lib/settingsSchema.js';
 import { parseReminderText } from './parser/parseReminderText.js';
+import { findNextFullHour } from './startTimes.js';
 
 export function createQuickForm({ title, startAt }, { isParsing, isDayPicked }) {
-  return {
-    text: title,
-    wheelStartAt: startAt,
-    isDayPicked,
-    reading: null,
-    overrideAt: null,
-    isParsing,
-  };
+  const dayPick = isDayPicked ? { startAt, text: title } : null;
+  return { text: title, reading: null, wheelStartAt: startAt, dayPick, timePick: null, isParsing };
 }
 
-export function applyText(form, text, { now, settings: { defaultHour, defaultMinute } }) {
-  const defaultDayNumber = form.isDayPicked ? getDayNumber(form.wheelStartAt) : undefined;
-  const parserOptions = { now, defaultHour, defaultMinute, defaultDayNumber };
-  const parsed = form.isParsing ? parseReminderText(text, parserOptions) : null;
-  const reading = parsed?.startAt ? parsed : null;
-  // Compares at one clock reading, because «۱۰ دقیقه دیگه» gives another time each minute.
-  const hasSameSchedule =
-    form.overrideAt !== null &&
-    reading !== null &&
-    dequal(extractSchedule(reading), extractSchedule(parseReminderText(form.text, parserOptions)));
-  return { ...form, text, reading, overrideAt: hasSameSchedule ? form.overrideAt : null };
+/** Parses `text`, with the picked day and time standing for whatever it does not name. */
+function parseWithPicks(text, { dayPick, timePick }, { now, settings }) {
+  const defaultDayNumber = dayPick ? getDayNumber(dayPick.startAt) : undefined;
+  const parseWithTime = ({ hour, minute }) =>
+    parseReminderText(text, { now, defaultHour: hour, defaultMinute: minute, defaultDayNumber });
+
+  const reading = parseWithTime(
+    timePick ? getTimeOfDay(timePick.startAt) : getDefaultTimeOfDay(settings),
+  );
+  // «امروز» with no time, typed after the default time, takes the next full hour.
+  const hasPassed = reading.startAt !== null && reading.repeat === null && reading.startAt <= now;
+  return hasPassed && !timePick ? parseWithTime(getTimeOfDay(findNextFullHour(now))) : reading;
+}
+
+/** `context` is `{ now, settings }`, where `now` is a local date-time. */
+export function applyText(form, text, context) {
+  const reading = form.isParsing ? parseWithPicks(text, form, context) : null;
+  if (!reading?.startAt) return { ...form, text, reading: null };
+
+  function resolvePart(pick, getPart) {
+    const overriddenStartAt = pick && parseWithPicks(pick.text, form, context).startAt;
+    const isOverridden =
+      overriddenStartAt && dequal(getPart(overriddenStartAt), getPart(reading.startAt));
+    return getPart(isOverridden ? pick.startAt : reading.startAt);
+  }
+
+  const startAt = buildLocalDateTime(
+    resolvePart(form.dayPick, getDayNumber),
+    resolvePart(form.timePick, getTimeOfDay),
+  );
+  return { ...form, text, reading: { ...reading, startAt } };
 }
 
 export function applyStartAt(form, startAt) {
+  const { text, reading, wheelStartAt } = form;
+  const isPicked = (getPart) =>
+    reading !== null || !dequal(getPart(startAt), getPart(wheelStartAt));
   return {
     ...form,
+    reading: reading && { ...reading, startAt },
     wheelStartAt: startAt,
-    isDayPicked: true,
-    overrideAt: form.reading ? startAt : null,
+    dayPick: isPicked(getDayNumber) ? { startAt, text } : form.dayPick,
+    timePick: isPicked(getTimeOfDay) ? { startAt, text } : form.timePick,
   };
 }
 
 export function dismissReading(form) {
-  return { ...form, reading: null, overrideAt: null, isParsing: false };
+  return { ...form, reading: null, isParsing: false };
 }
 
 /** Returns `initialDraft` with what the form shows. */
-export function buildQuickDraft({ text, wheelStartAt, reading, overrideAt }, initialDraft) {
-  if (!reading) return { ...initialDraft, title: text, startAt: wheelStartAt };
-  return { ...initialDraft, ...reading, startAt: overrideAt ?? reading.startAt };
+export function buildQuickDraft({ text, reading, wheelStartAt }, initialDraft) {
+  return { ...initialDraft, title: text, startAt: wheelStartAt, ...reading };
 }
