@@ -28,7 +28,7 @@ test('asks before closing a sheet with typed text', async () => {
 
   await pressHardwareBack();
 
-  expect(screen.getByText('تغییرها ذخیره نشده است')).toBeOnTheScreen();
+  expect(screen.getByText('تغییرات ذخیره نشده است')).toBeOnTheScreen();
 });
 
 test('closes the search', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildReminder, DAILY } from '../support/builders.js';
 import { launchApp, renderApp } from '../support/renderApp.jsx';
 import { runAndSettle } from '../support/settleApp.js';
-import { fillNewEditor, pressControl } from '../support/userActions.js';
+import { fillNewEditor, pressControl, typeText } from '../support/userActions.js';
 
 let app;
 
@@ -42,6 +42,17 @@ describe('a tap that launches the app', () => {
 
 test('a tap during editing keeps the draft', async () => {
   await fillNewEditor({ title: 'نیمه‌کاره' });
+
+  await runAndSettle(() => respondToAlert('open'));
+  await pressControl('بازگشت');
+
+  expect(screen.getByLabelText('عنوان')).toHaveDisplayValue('نیمه‌کاره');
+});
+
+test("a tap keeps the text of the calendar's quick sheet", async () => {
+  await pressControl('تقویم');
+  await pressControl('یادآوری تازه در این روز');
+  await typeText('عنوان', 'نیمه‌کاره');
 
   await runAndSettle(() => respondToAlert('open'));
   await pressControl('بازگشت');

@@ -8,8 +8,9 @@ export const test = baseTest.extend({
     page.on('pageerror', (error) => problems.push(error.message));
     page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
     page.on('request', (request) => {
-      if (/^http/.test(request.url()) && !request.url().startsWith(baseURL))
+      if (/^http/.test(request.url()) && !request.url().startsWith(baseURL)) {
         problems.push(request.url());
+      }
     });
     await openApp(page);
 

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { dequal } from 'dequal/lite';
 import { Dimensions, Platform } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { App } from '../../src/app/App.jsx';
@@ -11,7 +12,9 @@ import { runAndSettle, settleApp } from './settleApp.js';
 
 /** Starts a new process on the device `services`, and returns a handle for inspecting it. */
 export async function launchApp(services, { fontScale = 1, wrapper } = {}) {
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
+  const window = { width: 390, height: 844, scale: 3, fontScale };
+  // A change event would reach NativeWind listeners left by an earlier test's discarded render.
+  if (!dequal(Dimensions.get('window'), window)) Dimensions.set({ window });
   useKeyboardState.setState({ isVisible: false });
   const runtime = createRuntime(services);
   render(<App runtime={runtime} />, { wrapper });

@@ -15,7 +15,8 @@ import { DefaultMelodyScreen } from '../../features/settings/screens/DefaultMelo
 import { SettingsScreen } from '../../features/settings/screens/SettingsScreen.jsx';
 import { usePalette } from '../../shared/hooks/usePalette.js';
 import { useRuntime } from '../../shared/hooks/useRuntime.js';
-import { ROUTES, STACK_SCREEN_OPTIONS } from '../../shared/lib/routes.js';
+import { ROUTES } from '../../shared/lib/routes.js';
+import { STACK_SCREEN_OPTIONS } from '../../shared/lib/stackScreenOptions.js';
 import { useHiddenSplashScreen } from '../hooks/useHiddenSplashScreen.js';
 import { startLifecycle } from '../startLifecycle.js';
 import { openReminderFromAlert } from './openReminderFromAlert.js';

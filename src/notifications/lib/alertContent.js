@@ -5,7 +5,7 @@ import { formatDateTime, formatDuration, joinClauses } from '../../shared/i18n/f
 import { getTranslator } from '../../shared/i18n/i18n.js';
 import { convertToLocalDateTime } from '../../shared/lib/instant.js';
 import { getMinuteNumber } from '../../shared/lib/localDateTime.js';
-import { isBlank, isolateUserText } from '../../shared/lib/text.js';
+import { hasPersianLetter, isBlank, isolateUserText } from '../../shared/lib/text.js';
 import { SNOOZE_MINUTES } from './acknowledgement.js';
 
 const MAX_CACHED_TEXT_COUNT = 512;
@@ -20,8 +20,13 @@ function formatCachedDateTime(localDateTime, t) {
   return dateTimeTextCache.get(key);
 }
 
+// A line of its own that has no Persian needs no direction marks.
+function formatUserLine(text) {
+  return hasPersianLetter(text) ? isolateUserText(text) : text;
+}
+
 function formatTitle({ kind, occurrence, localFireAt }, { title }, t) {
-  if (kind !== 'advance') return isolateUserText(title);
+  if (kind !== 'advance') return formatUserLine(title);
   return t('alerts.advanceTitle', {
     duration: formatDuration(getMinuteNumber(occurrence) - getMinuteNumber(localFireAt), t),
     title: isolateUserText(title),
@@ -38,7 +43,7 @@ function formatTimeLine({ kind, occurrence, fireAt }, reminder, t) {
 
 function formatNoteLine({ note, contactTags }) {
   const lines = replaceChipsWithNames(note, contactTags).split(/\r?\n/);
-  return isolateUserText(lines.find((line) => !isBlank(line)) ?? '');
+  return formatUserLine(lines.find((line) => !isBlank(line)) ?? '');
 }
 
 /** Returns the `{ kind, title, body, melodyId }` that `alertScheduler.schedule` takes. */

@@ -44,7 +44,7 @@ export function Stepper({ label, value, max, onChange }) {
         inputMode="numeric"
         selectTextOnFocus
         isCentered
-        className="min-h-target w-14 rounded-inner border border-border p-0"
+        className="min-h-target w-14 rounded-inner border border-border-strong p-0"
       />
       <IconButton
         icon={Minus}

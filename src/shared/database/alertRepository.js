@@ -1,4 +1,4 @@
-import { upsertRows } from './upsertRows.js';
+import { IN_JSON_ARRAY, upsertRows } from './batchQueries.js';
 
 function serializeAlertRow(alertRow) {
   return {
@@ -43,8 +43,7 @@ export async function upsertAlertRows(connection, alertRows) {
 }
 
 export async function deleteAlertRows(connection, notificationIds) {
-  await connection.runAsync(
-    'DELETE FROM scheduled_alerts WHERE notification_id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(notificationIds)],
-  );
+  await connection.runAsync(`DELETE FROM scheduled_alerts WHERE notification_id ${IN_JSON_ARRAY}`, [
+    JSON.stringify(notificationIds),
+  ]);
 }

@@ -1,8 +1,5 @@
 import { groupBy } from '../lib/collections.js';
-import { upsertRows } from './upsertRows.js';
-
-// Matches a column against one parameter that holds a JSON array, however long the array is.
-const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
+import { IN_JSON_ARRAY, upsertRows } from './batchQueries.js';
 
 function serializeContactTag(tag, reminderId) {
   return {

@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '../lib/settingsSchema.js';
-import { upsertRows } from './upsertRows.js';
+import { upsertRows } from './batchQueries.js';
 
 export async function selectSettings(connection) {
   const rows = await connection.getAllAsync('SELECT key, value FROM settings');

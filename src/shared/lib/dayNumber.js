@@ -1,6 +1,8 @@
 // A day number counts days since 1970-01-01. The Gregorian and Jalali calendars are views of it.
 
 export const DAYS_PER_WEEK = 7;
+export const SATURDAY = 0;
+export const THURSDAY = 5;
 export const FRIDAY = 6;
 
 // The arithmetic below uses years that start on 1 March, so that a leap day ends its year.

@@ -24,7 +24,7 @@ function getNowruzDayNumber(year) {
   return FIRST_DAY_NUMBER + 365 * (year - 1) + leapDayCount;
 }
 
-export function isJalaliLeapYear(year) {
+function isJalaliLeapYear(year) {
   return (25 * year + 11) % 33 < 8;
 }
 

@@ -57,6 +57,10 @@ export function isolateLeftToRight(text) {
   return `${RIGHT_TO_LEFT_MARK}${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
 }
 
+export function hasPersianLetter(text) {
+  return /[\u0621-\u06D3]/.test(text);
+}
+
 export function hasLatinLetter(text) {
   return /[A-Za-z]/.test(text);
 }
@@ -67,6 +71,6 @@ export function hasLatinLetter(text) {
  */
 export function isolateUserText(text) {
   if (!hasLatinLetter(text)) return text;
-  if (!/[\u0621-\u06D3]/.test(text)) return isolateLeftToRight(text);
+  if (!hasPersianLetter(text)) return isolateLeftToRight(text);
   return `${RIGHT_TO_LEFT_MARK}${RIGHT_TO_LEFT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
 }

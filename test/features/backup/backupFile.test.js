@@ -81,9 +81,9 @@ test.each([
   });
 });
 
-test('names an invalid setting', async () => {
+test('names the settings when one is invalid', async () => {
   await expect(readWithFields({ settings: { defaultHour: 24 } })).rejects.toMatchObject({
-    values: { field: 'settings.defaultHour' },
+    values: { field: 'settings' },
   });
 });
 

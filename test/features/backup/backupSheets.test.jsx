@@ -86,7 +86,7 @@ describe('restore', () => {
     [{ version: 2 }, /نسخهٔ تازه‌تری/],
     [
       { reminders: [{ ...version1Backup.reminders[0], title: '' }] },
-      'در یادآوری شمارهٔ ۱، مقدار «title» درست نیست.',
+      /^در یادآوری شمارهٔ ۱، مقدار «عنوان» درست نیست/,
     ],
   ])('names the cause of refusal %#', async (fields, expectedMessage) => {
     await pickBackup(app, fields);

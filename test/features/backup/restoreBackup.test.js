@@ -153,6 +153,19 @@ test('the local snooze and acknowledgement stay', async () => {
   expect(reminders).toMatchObject([{ title: 'تازه', ...alertState }]);
 });
 
+test('a restored pause cancels the local snooze', async () => {
+  const local = [
+    buildReminder({ snoozedUntil: '2027-01-08T12:00:00.000Z', updatedAt: EARLIER_INSTANT }),
+  ];
+
+  const { reminders } = await mergeReminders({
+    restored: [buildReminder({ status: 'paused' })],
+    local,
+  });
+
+  expect(reminders).toMatchObject([{ snoozedUntil: null }]);
+});
+
 test('a reminder that the file lacks stays', async () => {
   const local = [buildReminder()];
 

@@ -55,6 +55,15 @@ describe('picking two contacts', () => {
     expect(screen.getByLabelText('عنوان')).toHaveDisplayValue('دارو');
   });
 
+  test('after a chip is removed, the next one goes to the end', async () => {
+    await pressControl('برداشتن سارا از یادداشت');
+    await pressControl('افزودن مخاطب');
+    await pressControl('پرستو', 'checkbox');
+    await pressControl('افزودن ۱ مخاطب');
+
+    expect(screen.getByLabelText('یادداشت')).toHaveDisplayValue('به @علی کریمی زنگ بزن @پرستو ');
+  });
+
   test('a chip can be removed again', async () => {
     await pressControl('برداشتن سارا از یادداشت');
 
@@ -102,7 +111,7 @@ test('limited access can be extended', async () => {
   services.contacts.setAccessPickerSelection([buildContact('بابا')]);
   await pressControl('افزودن مخاطب');
 
-  await pressControl('انتخاب بیشتر');
+  await pressControl('تغییر دسترسی');
 
   expect(screen.getByText('بابا')).toBeOnTheScreen();
 });

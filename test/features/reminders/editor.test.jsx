@@ -108,7 +108,7 @@ describe('a new reminder', () => {
 
   test.each([
     ['ادامهٔ ویرایش', 'یادآوری پیشرفته'],
-    ['دور انداختن', 'هنوز یادآوری ندارید'],
+    ['خروج', 'هنوز یادآوری ندارید'],
   ])('leaving a changed form asks first, and obeys «%s»', async (answer, expectedText) => {
     await fillNewEditor();
 

@@ -33,6 +33,16 @@ describe('when the prompt after the first save is refused', () => {
   });
 });
 
+test('a save with notifications blocked does not promise to ring', async () => {
+  await renderApp({ permission: BLOCKED });
+
+  await openQuickSheet();
+  await typeText('عنوان', 'دارو');
+  await pressControl('ذخیره');
+
+  expect(screen.getByText('ذخیره شد. تا اعلان‌ها را روشن نکنید، زنگ نمی‌زند.')).toBeOnTheScreen();
+});
+
 test('the banner asks again while the OS allows it', async () => {
   await renderApp({ permission: NEVER_ASKED, reminders: [buildReminder()] });
 

@@ -48,6 +48,16 @@ test('a snoozed one-off stays in the list and shows its snooze', async () => {
   expect(screen.getByText('تعویق تا ۰۹:۱۰')).toBeOnTheScreen();
 });
 
+test('a snoozed one-off can be switched off', async () => {
+  const app = await renderAfterFiring([buildReminder()]);
+  await pressControl('تعویق');
+  await pressControl('فردا');
+
+  await pressControl(/دارو/, 'switch');
+
+  expect(app.listAlertTimes()).toEqual([]);
+});
+
 test('opening the reminder answers it', async () => {
   await renderAfterFiring([buildReminder()]);
 

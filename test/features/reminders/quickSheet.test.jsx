@@ -85,7 +85,7 @@ describe('quick add', () => {
 
   test('discarding closes the sheet and saves nothing', async () => {
     await pressControl('بستن');
-    await pressControl('دور انداختن');
+    await pressControl('خروج');
 
     expect(screen.getByText('هنوز یادآوری ندارید')).toBeOnTheScreen();
   });
@@ -118,6 +118,22 @@ describe('quick edit', () => {
     await pressControl('ذخیره');
 
     expect(app.listAlertTimes()).toEqual(['1405/10/18 17:50']);
+  });
+
+  test('an hourly series moves by the change to its next occurrence', async () => {
+    const reminder = buildReminder({
+      jalaliStartAt: '1405/10/18 08:00',
+      repeat: { kind: 'hourly', interval: 8 },
+      occurrenceLimit: 3,
+    });
+    const app = await renderApp({ reminders: [reminder] });
+
+    await pressControl('دارو');
+    await pressControl('تغییر زمان');
+    await pickTime('17:00');
+    await pressControl('ذخیره');
+
+    expect(app.listAlertTimes()).toEqual(['1405/10/18 17:00', '1405/10/19 01:00']);
   });
 
   test('does not read a date from the title', async () => {

@@ -27,6 +27,12 @@ test.each([
   expect(saveOver(undefined, buildDraft(fields)).mode).toBe(expectedMode);
 });
 
+test('a simple reminder with an earlier default melody stays simple', () => {
+  const reminder = buildReminder({ mode: 'simple', melodyId: 'rain' });
+
+  expect(saveOver(reminder, reminder).mode).toBe('simple');
+});
+
 test('a text change keeps the skips, the snooze and the acknowledgement', () => {
   const reminder = buildReminder({ repeat: DAILY, ...ALERT_STATE });
 

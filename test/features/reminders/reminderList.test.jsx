@@ -120,6 +120,35 @@ test('a filter with no reminders has its own empty state', async () => {
   expect(screen.getByText('چیزی متوقف نیست')).toBeOnTheScreen();
 });
 
+test('finished reminders sort by their final occurrence, latest first', async () => {
+  await renderApp({
+    reminders: [
+      buildReminder({ id: 'a', title: 'خرید', jalaliStartAt: '1405/10/01 09:00' }),
+      buildReminder({
+        id: 'b',
+        jalaliStartAt: '1404/01/01 09:00',
+        repeat: DAILY,
+        endDate: '1405/10/10',
+      }),
+    ],
+  });
+
+  await pressControl('تمام‌شده', 'radio');
+
+  expect(listRowTitles()).toEqual(['دارو', 'خرید']);
+});
+
+test('a reminder added under another filter is shown', async () => {
+  await renderApp({ reminders: [buildReminder()] });
+  await pressControl('متوقف', 'radio');
+
+  await pressControl('یادآوری تازه');
+  await typeText('عنوان', 'خرید');
+  await pressControl('ذخیره');
+
+  expect(listRowTitles()).toContain('خرید');
+});
+
 describe('a title with template syntax appears unchanged', () => {
   const title = "{{count}} $t(x) <b>&'";
   let app;

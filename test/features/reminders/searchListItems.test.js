@@ -1,8 +1,8 @@
+import { buildListItems } from '../../../src/features/reminders/lib/listItems.js';
 import {
-  buildListItems,
   buildSearchIndex,
   searchListItems,
-} from '../../../src/features/reminders/lib/listItems.js';
+} from '../../../src/features/reminders/lib/listSearch.js';
 import { buildReminder, NOW, NOW_INSTANT } from '../../support/builders.js';
 
 const reminders = [

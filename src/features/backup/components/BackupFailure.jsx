@@ -6,10 +6,11 @@ import { Typography } from '../../../shared/components/Typography.jsx';
 
 export function BackupFailure({ error, onClose }) {
   const { t } = useTranslation();
+  const field = error.values.field && t(`backup.fields.${error.values.field}`);
   return (
     <>
       <Card variant="primary" className="px-4 py-3">
-        <FieldError message={t(`backup.errors.${error.code}`, error.values)} />
+        <FieldError message={t(`backup.errors.${error.code}`, { ...error.values, field })} />
       </Card>
       <Typography variant="label" color="foreground-muted" className="p-1">
         {t('backup.errors.unchanged')}

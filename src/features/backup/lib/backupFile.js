@@ -5,8 +5,8 @@ import { getJalaliFields } from '../../../shared/lib/localDateTime.js';
 import { BackupError } from './BackupError.js';
 import { BACKUP_FORMAT, BACKUP_VERSION, backupSchema } from './backupSchema.js';
 
-export const MAX_BYTE_COUNT = 20_000_000;
-export const MAX_REMINDER_COUNT = 10_000;
+const MAX_BYTE_COUNT = 20_000_000;
+const MAX_REMINDER_COUNT = 10_000;
 
 function checkByteCount(byteCount) {
   if (byteCount > MAX_BYTE_COUNT) throw new BackupError('tooLarge');
@@ -14,11 +14,10 @@ function checkByteCount(byteCount) {
 
 function createIssueError({ path, message }) {
   if (message === 'duplicateId') return new BackupError('duplicateId');
-  const keys = path.map(({ key }) => key);
-  const [rootKey, reminderIndex, field] = keys;
+  const [rootKey, reminderIndex, field] = path.map(({ key }) => key);
   return rootKey === 'reminders' && field !== undefined
     ? new BackupError('invalidReminder', { number: reminderIndex + 1, field })
-    : new BackupError('invalidField', { field: keys.join('.') });
+    : new BackupError('invalidField', { field: rootKey });
 }
 
 function validateBackup(document) {

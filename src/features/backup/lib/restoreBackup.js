@@ -16,7 +16,8 @@ export function planRestore(backup, localReminders, now) {
       const reminder = { ...record, timezone: now.timeZone, acknowledgedAt: now.localDateTime };
       plan.added.push(applyAcknowledgement(reminder, now));
     } else if (record.updatedAt > localReminder.updatedAt) {
-      plan.updated.push({ ...localReminder, ...record, snoozedUntil: localReminder.snoozedUntil });
+      const snoozedUntil = record.status === 'paused' ? null : localReminder.snoozedUntil;
+      plan.updated.push({ ...localReminder, ...record, snoozedUntil });
     } else {
       plan.unchanged.push(localReminder);
     }

@@ -25,18 +25,20 @@ function listOccurrencesInRange(reminder, range) {
 export function countMonthMarkers(reminders, yearMonth, now) {
   const markerCounts = new Map();
   // Days that have all their markers need no more occurrences, which bounds the work.
-  let openDays = listMonthDayNumbers(yearMonth).filter((day) => day >= getDayNumber(now));
+  let unfilledDayNumbers = listMonthDayNumbers(yearMonth).filter((day) => day >= getDayNumber(now));
   for (const reminder of reminders) {
-    if (openDays.length === 0) break;
+    if (unfilledDayNumbers.length === 0) break;
     const occurrences = listOccurrencesInRange(
       reminder,
-      createDayRange(openDays[0], openDays.at(-1), now),
+      createDayRange(unfilledDayNumbers[0], unfilledDayNumbers.at(-1), now),
     );
     if (occurrences.length === 0) continue;
     for (const day of occurrences.map(getDayNumber)) {
       markerCounts.set(day, Math.min(MAX_MARKER_COUNT, (markerCounts.get(day) ?? 0) + 1));
     }
-    openDays = openDays.filter((day) => markerCounts.get(day) !== MAX_MARKER_COUNT);
+    unfilledDayNumbers = unfilledDayNumbers.filter(
+      (day) => markerCounts.get(day) !== MAX_MARKER_COUNT,
+    );
   }
   return markerCounts;
 }

@@ -38,6 +38,7 @@ export function MonthScreen({ navigation }) {
     [reminders, dayNumber, now],
   );
   const startAt = findStartOnDay(dayNumber, now, useSettings());
+  const openEditor = () => navigation.navigate(ROUTES.reminderEditor, { draftFields: { startAt } });
   const holidays = describeHolidays(dayNumber, t);
 
   return (
@@ -86,8 +87,9 @@ export function MonthScreen({ navigation }) {
       <AddButton
         label={t('calendar.add')}
         longPressLabel={t('reminders.editor.addTitle')}
-        onPress={() => setIsAdding(true)}
-        onLongPress={() => navigation.navigate(ROUTES.reminderEditor, { draftFields: { startAt } })}
+        // Only a repeat, such as a birthday, can start on a past day.
+        onPress={dayNumber < todayNumber ? openEditor : () => setIsAdding(true)}
+        onLongPress={openEditor}
       />
     </Screen>
   );

@@ -1,7 +1,8 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Touchable } from '../../../shared/components/Touchable.jsx';
 import { Typography } from '../../../shared/components/Typography.jsx';
-import { isolateUserText } from '../../../shared/lib/text.js';
+import { hasLatinLetter, hasPersianLetter, isolateUserText } from '../../../shared/lib/text.js';
 import { replaceChipsWithNames } from '../lib/noteChips.js';
 import { splitLineIntoItems } from '../lib/noteLayout.js';
 
@@ -11,8 +12,15 @@ export function NoteLine({ line, contactTags, onPressTag }) {
   if (!items.some(({ tag }) => tag)) {
     return <Typography selectable>{isolateUserText(line) || ' '}</Typography>;
   }
+  const plainText = items.map(({ text, tag }) => (tag ? '' : text)).join('');
+  const isLeftToRight = hasLatinLetter(plainText) && !hasPersianLetter(plainText);
   return (
-    <View className="flex-row flex-wrap items-center gap-x-1">
+    <View
+      className={clsx(
+        'flex-wrap items-center gap-x-1',
+        isLeftToRight ? 'flex-row-reverse justify-end' : 'flex-row',
+      )}
+    >
       {/* Screen readers get the line as one sentence, instead of word by word. */}
       <View
         accessible

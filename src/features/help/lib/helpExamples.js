@@ -1,4 +1,4 @@
-import { findWeekdayOnOrAfter } from '../../../shared/lib/dayNumber.js';
+import { findWeekdayOnOrAfter, THURSDAY } from '../../../shared/lib/dayNumber.js';
 import { convertDayNumberToJalali, convertJalaliToDayNumber } from '../../../shared/lib/jalali.js';
 import {
   buildLocalDateTime,
@@ -7,7 +7,6 @@ import {
 } from '../../../shared/lib/localDateTime.js';
 import { getDefaultTimeOfDay } from '../../../shared/lib/settingsSchema.js';
 
-const THURSDAY = 5;
 const MONTHLY = { kind: 'monthly', interval: 1 };
 const YEARLY = { kind: 'yearly', interval: 1 };
 

@@ -65,7 +65,7 @@ export const HELP_TOPICS = {
       reopening: Smartphone,
     },
   },
-  endsAndNotice: {
+  endsAndAdvanceAlerts: {
     icon: Flag,
     pose: 'idle',
     sections: { endDate: Flag, occurrenceLimit: Hash, advanceAlerts: BellRing },

@@ -11,7 +11,7 @@ import { describeScheduledAlert } from '../lib/reminderLabels.js';
  */
 export function useDraftSaver({ reminderId, onErrors, onSaved }) {
   const { t } = useTranslation();
-  const { services, reminderStore } = useRuntime();
+  const { services, alerts, reminderStore } = useRuntime();
   const { showSnackbar } = useSnackbar();
   const isSubmittedRef = useRef(false);
 
@@ -26,6 +26,9 @@ export function useDraftSaver({ reminderId, onErrors, onSaved }) {
 
   function describeSavedReminder({ status, nextFireAt }) {
     if (status !== 'active') return t(`reminders.confirmations.${status}`);
+    const { permission } = alerts.statusStore.getState();
+    const isBlocked = permission?.isGranted === false && !permission.canAskAgain;
+    if (isBlocked) return t('reminders.confirmations.blocked');
     return describeScheduledAlert(nextFireAt, readClock(services.clock).localDateTime, t);
   }
 

@@ -1,20 +1,12 @@
 import { compareStrings, groupBy } from '../../../shared/lib/collections.js';
 import { buildLocalDateTime, getDayNumber } from '../../../shared/lib/localDateTime.js';
-import { createSearchKeyGetter, filterByQuery } from '../../../shared/lib/search.js';
-import { findNextAlertTime, findPendingSnooze } from './nextAlert.js';
+import { findNextAlertTime, findPendingSnooze, getDisplayedOccurrence } from './nextAlert.js';
 
 export const FILTERS = ['all', 'active', 'paused', 'finished'];
 
 // Sorts after every local date-time.
 const NO_ALERT_TIME = '~';
 const MIDNIGHT = { hour: 0, minute: 0 };
-
-// A tagged name is part of its note's text.
-const getSearchKey = createSearchKeyGetter(({ title, note }) => [title, note]);
-
-export function searchReminders(reminders, query) {
-  return filterByQuery(reminders, query, getSearchKey);
-}
 
 function getSectionName(alertTime, todayEnd, tomorrowEnd) {
   if (alertTime === NO_ALERT_TIME) return 'expired';
@@ -51,9 +43,14 @@ function buildDaySections(rows, now) {
 }
 
 function sortLatestFirst(rows) {
-  return rows.sort((first, second) =>
-    compareStrings(second.reminder.startAt, first.reminder.startAt),
-  );
+  return rows
+    .map((row) => ({ ...row, alertTime: getDisplayedOccurrence(row.reminder) }))
+    .sort((first, second) => compareStrings(second.alertTime, first.alertTime));
+}
+
+/** A finished reminder that is snoozed will still ring, so it is listed as active. */
+function getRowStatus({ reminder, snoozeTime }) {
+  return snoozeTime ? 'active' : reminder.status;
 }
 
 function buildFinishedSection(rows) {
@@ -63,13 +60,12 @@ function buildFinishedSection(rows) {
 /** Returns the list's flat items, whose `type` is `section`, `row` or `finishedToggle`. */
 export function buildListItems(reminders, { filter, isSearching, isFinishedExpanded, now }) {
   const rows = reminders
-    .filter(({ status }) => filter === 'all' || status === filter)
-    .map((reminder) => createRowItem(reminder, now));
+    .map((reminder) => createRowItem(reminder, now))
+    .filter((row) => filter === 'all' || getRowStatus(row) === filter);
   if (rows.length === 0) return [];
   if (filter === 'finished') return buildFinishedSection(rows);
 
-  // A finished reminder that is snoozed will still ring, so it stays among the upcoming ones.
-  const isFinished = ({ reminder, snoozeTime }) => reminder.status === 'finished' && !snoozeTime;
+  const isFinished = (row) => getRowStatus(row) === 'finished';
   const finishedRows = rows.filter(isFinished);
   const upcomingItems = buildDaySections(
     rows.filter((row) => !isFinished(row)),
@@ -82,32 +78,9 @@ export function buildListItems(reminders, { filter, isSearching, isFinishedExpan
     {
       type: 'finishedToggle',
       key: 'finishedToggle',
-      total: finishedRows.length,
+      finishedCount: finishedRows.length,
       isExpanded: isFinishedExpanded,
     },
     ...(isFinishedExpanded ? sortLatestFirst(finishedRows) : []),
   ];
-}
-
-/** Indexes the sorted `items` of `buildListItems` by section, so that a keystroke only filters. */
-export function buildSearchIndex(items) {
-  const sections = [];
-  for (const item of items) {
-    if (item.type === 'row') {
-      sections.at(-1).entries.push({ row: item, searchKey: getSearchKey(item.reminder) });
-    } else {
-      sections.push({ header: item, entries: [] });
-    }
-  }
-  return sections;
-}
-
-/** Returns the rows of `searchIndex` that match `query`, each under its section's header. */
-export function searchListItems(searchIndex, query) {
-  let items = [];
-  for (const { header, entries } of searchIndex) {
-    const rows = filterByQuery(entries, query, ({ searchKey }) => searchKey).map(({ row }) => row);
-    if (rows.length > 0) items = items.concat(header, rows);
-  }
-  return items;
 }

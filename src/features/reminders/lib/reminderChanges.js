@@ -4,12 +4,14 @@ import { applyAcknowledgement } from '../../../notifications/lib/acknowledgement
 import { extractDraft, hasScheduleChanged } from './draft.js';
 import { draftSchema } from './draftSchema.js';
 
-function deriveMode({ repeat, advanceMinutes, melodyId, note }, settings) {
+function deriveMode({ repeat, advanceMinutes, melodyId, note }, savedReminder, settings) {
+  // A simple reminder keeps the melody that was the default when it was made.
+  const hasInitialMelody = savedReminder?.mode === 'simple' && savedReminder.melodyId === melodyId;
   const hasAdvancedField =
     repeat !== null ||
     advanceMinutes.length > 0 ||
     note !== '' ||
-    melodyId !== settings.defaultMelodyId;
+    (melodyId !== settings.defaultMelodyId && !hasInitialMelody);
   return hasAdvancedField ? 'advanced' : 'simple';
 }
 
@@ -19,7 +21,7 @@ export function applyDraft(draft, { id, savedReminder, settings, now }) {
   const reminder = {
     ...(savedReminder ?? { id, createdAt: now.instant }),
     ...fields,
-    mode: deriveMode(fields, settings),
+    mode: deriveMode(fields, savedReminder, settings),
     timezone: now.timeZone,
     updatedAt: now.instant,
   };

@@ -1,5 +1,5 @@
 // Suggested start times. `now` is a local date-time.
-import { findWeekdayOnOrAfter } from '../../../shared/lib/dayNumber.js';
+import { findWeekdayOnOrAfter, SATURDAY } from '../../../shared/lib/dayNumber.js';
 import {
   addLocalMinutes,
   buildLocalDateTime,
@@ -9,7 +9,6 @@ import {
 } from '../../../shared/lib/localDateTime.js';
 import { getDefaultTimeOfDay } from '../../../shared/lib/settingsSchema.js';
 
-const SATURDAY = 0;
 const MORNING = { hour: 8, minute: 0 };
 const NIGHT = { hour: 21, minute: 0 };
 

@@ -16,7 +16,7 @@ import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation.js';
 import { useDraftSaver } from '../hooks/useDraftSaver.js';
 import { EditorStoreContext, useEditor } from '../hooks/useEditor.js';
 
-// The footer rides on the keyboard, so a focused field has to clear both.
+// The footer is positioned above the keyboard, so a focused field has to clear both.
 const FOCUSED_FIELD_CLEARANCE = 2 * (tokens.spacing.control + tokens.spacing.gutter);
 
 async function scrollToEdge(scrollViewRef, edge) {

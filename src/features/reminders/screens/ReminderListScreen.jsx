@@ -17,16 +17,27 @@ export function ReminderListScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const reminders = useReminders();
+  const [filter, setFilter] = useState('all');
   // Each is null while its part of the screen is closed.
   const [query, setQuery] = useState(null);
   const [sheetProps, setSheetProps] = useState(null);
-  const openQuickAdd = () => setSheetProps({});
   const openQuickEdit = useCallback((reminder) => {
     // A sheet does not avoid a keyboard that the search field has already opened.
     Keyboard.dismiss();
     setSheetProps({ reminder });
   }, []);
   const actions = useReminderActions(openQuickEdit);
+
+  // Both reset the filter, which could otherwise hide the new reminder.
+  function openQuickAdd() {
+    setFilter('all');
+    setSheetProps({});
+  }
+
+  function openBlankEditor() {
+    setFilter('all');
+    navigation.navigate(ROUTES.reminderEditor);
+  }
 
   return (
     <Screen
@@ -40,14 +51,20 @@ export function ReminderListScreen() {
       {reminders.length === 0 && query === null ? (
         <FirstRunState onAdd={openQuickAdd} />
       ) : (
-        <ReminderList reminders={reminders} query={query} actions={actions} />
+        <ReminderList
+          reminders={reminders}
+          query={query}
+          filter={filter}
+          onChangeFilter={setFilter}
+          actions={actions}
+        />
       )}
       {reminders.length > 0 && query === null && (
         <AddButton
           label={t('reminders.actions.add')}
           longPressLabel={t('reminders.editor.addTitle')}
           onPress={openQuickAdd}
-          onLongPress={() => navigation.navigate(ROUTES.reminderEditor)}
+          onLongPress={openBlankEditor}
         />
       )}
     </Screen>

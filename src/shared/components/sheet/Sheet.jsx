@@ -47,10 +47,10 @@ export function Sheet({ ref, title, headerAction, confirmDismiss, onClosed, chil
   }
 
   useEffect(() => hideSnackbar(), [hideSnackbar]);
-  // iOS's back swipe would remove the screen, and the sheet's input with it.
+  // iOS's back swipe or a notification tap would remove the screen, and the sheet's input with it.
   useEffect(() => {
-    navigation.setOptions({ gestureEnabled: false });
-    return () => navigation.setOptions({ gestureEnabled: true });
+    navigation.setOptions({ gestureEnabled: false, hasOpenSheet: true });
+    return () => navigation.setOptions({ gestureEnabled: true, hasOpenSheet: false });
   }, [navigation]);
   useImperativeHandle(ref, () => ({ closeSheet }));
   useBackButton(useIsFocused(), requestDismiss);

@@ -47,8 +47,8 @@ export function useWheelMotion({ selectedIndex, itemCount, isLooping, onSelect }
 
   // Follows a value that was changed from outside: a preset, a typed date or a clamped day.
   useEffect(() => {
-    const turnOffset = isLooping ? Math.floor(targetIndex.get() / itemCount) * itemCount : 0;
-    const index = turnOffset + selectedIndex;
+    const cycleOffset = isLooping ? Math.floor(targetIndex.get() / itemCount) * itemCount : 0;
+    const index = cycleOffset + selectedIndex;
     if (index === targetIndex.get()) return;
     targetIndex.set(index);
     isUserDriven.set(false);

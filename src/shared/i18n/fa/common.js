@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'یادانه',
   number: '{{value, digits}}',
   listSeparator: '، ',
   lastListSeparator: ' و ',

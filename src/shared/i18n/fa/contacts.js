@@ -13,7 +13,7 @@ export const contacts = {
     message: 'برای افزودن مخاطب به یادداشت، دسترسی را در تنظیمات گوشی روشن کنید.',
   },
   failed: {
-    title: 'مخاطبان خوانده نشد',
+    title: 'فهرست مخاطبان باز نشد',
     message: 'یادداشت شما سر جایش است. دوباره تلاش کنید.',
   },
   empty: {
@@ -26,7 +26,7 @@ export const contacts = {
   },
   limited: {
     message: 'دسترسی محدود است',
-    action: 'انتخاب بیشتر',
+    action: 'تغییر دسترسی',
   },
   actions: {
     call: 'تماس',

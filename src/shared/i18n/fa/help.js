@@ -11,7 +11,7 @@ export const help = {
   topics: {
     modes: {
       title: 'یادآوری سریع',
-      subtitle: 'یک عنوان و یک زمان',
+      subtitle: 'و حالت پیشرفته',
       intro: 'همان‌طور که می‌گویید، بنویسید',
     },
     repeats: {
@@ -25,7 +25,7 @@ export const help = {
       subtitle: 'باتری و دسترسی‌ها',
       intro: 'بیایید یکی‌یکی نگاه کنیم',
     },
-    endsAndNotice: {
+    endsAndAdvanceAlerts: {
       title: 'پایان و یادآوری زودتر',
       subtitle: 'قسط، چک و دورهٔ دارو',
       intro: 'شمردن نوبت‌ها با من',
@@ -53,7 +53,7 @@ export const help = {
     privacy: {
       title: 'حریم خصوصی',
       subtitle: 'بدون حساب و اینترنت',
-      intro: 'همه‌چیز در گوشی شما می‌ماند',
+      intro: 'یادآوری‌هایتان به دست ما نمی‌رسد',
     },
   },
   sections: helpSections,

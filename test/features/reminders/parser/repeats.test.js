@@ -60,9 +60,10 @@ test.each([
   expect(parseInJalali(text)).toMatchObject({ endDate: null, occurrenceLimit });
 });
 
-test('adds the four past occurrences of a clamped start to the limit', () => {
+test('a counted day 31 becomes the last day, so that its count stays as typed', () => {
   expect(parseInJalali('سی‌ویکم هر ماه ۱۲ بار')).toMatchObject({
-    startAt: '1405/06/31 09:00',
-    occurrenceLimit: 16,
+    startAt: '1405/10/30 09:00',
+    repeat: { monthDay: 'last' },
+    occurrenceLimit: 12,
   });
 });

@@ -5,11 +5,13 @@ import { Screen } from '../../../../shared/components/Screen.jsx';
 import { ScreenBody } from '../../../../shared/components/ScreenBody.jsx';
 import { ScreenHeader } from '../../../../shared/components/ScreenHeader.jsx';
 import { Typography } from '../../../../shared/components/Typography.jsx';
+import { useNow } from '../../../../shared/hooks/useNow.js';
 import { isBlank, isolateUserText } from '../../../../shared/lib/text.js';
 import { ContactSheet } from '../../../contacts/components/ContactSheet.jsx';
 import { NoteCard } from '../../../contacts/components/NoteCard.jsx';
 import { OccurrencePreview } from '../../../recurrence/components/OccurrencePreview.jsx';
 import { useReminderActions } from '../../hooks/useReminderActions.js';
+import { findPendingSnooze } from '../../lib/nextAlert.js';
 import { ReminderSwitch } from '../ReminderSwitch.jsx';
 import { QuickSheet } from '../quick/QuickSheet.jsx';
 import { DetailFields } from './DetailFields.jsx';
@@ -24,6 +26,7 @@ export function ReminderDetail({ reminder }) {
   const [editedReminder, setEditedReminder] = useState(null);
   const [pressedTag, setPressedTag] = useState(null);
   const actions = useReminderActions(setEditedReminder);
+  const isSnoozed = findPendingSnooze(reminder, useNow()) !== null;
   const { title, note, contactTags, repeat, nextFireAt } = reminder;
 
   function renderSheet() {
@@ -42,7 +45,11 @@ export function ReminderDetail({ reminder }) {
             <Typography role="heading" variant="title" weight="bold" className="flex-1">
               {isolateUserText(title)}
             </Typography>
-            <ReminderSwitch reminder={reminder} onChange={actions.setEnabled} />
+            <ReminderSwitch
+              reminder={reminder}
+              isSnoozed={isSnoozed}
+              onChange={actions.setEnabled}
+            />
           </View>
           <OccurrenceCard reminder={reminder} onChangeTime={() => setEditedReminder(reminder)} />
           {!isBlank(note) && (

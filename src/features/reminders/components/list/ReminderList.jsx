@@ -6,7 +6,8 @@ import { Mascot } from '../../../../shared/components/Mascot.jsx';
 import { ScreenList } from '../../../../shared/components/ScreenList.jsx';
 import { SectionTitle } from '../../../../shared/components/SectionTitle.jsx';
 import { useNow } from '../../../../shared/hooks/useNow.js';
-import { buildListItems, FILTERS, searchReminders } from '../../lib/listItems.js';
+import { useListItems } from '../../hooks/useListItems.js';
+import { FILTERS } from '../../lib/listItems.js';
 import { listOverdueReminders } from '../../lib/overdueReminders.js';
 import { FadingCell } from './FadingCell.jsx';
 import { FinishedToggle } from './FinishedToggle.jsx';
@@ -16,17 +17,13 @@ import { PermissionNotice } from './PermissionNotice.jsx';
 import { ReminderRow } from './ReminderRow.jsx';
 
 /** `query` is null unless the user is searching. */
-export function ReminderList({ reminders, query, actions }) {
+export function ReminderList({ reminders, query, filter, onChangeFilter, actions }) {
   const { t } = useTranslation();
   const now = useNow();
-  const [filter, setFilter] = useState('all');
   const [isFinishedExpanded, setIsFinishedExpanded] = useState(false);
   const isSearching = query !== null;
   const overdueReminders = useMemo(() => listOverdueReminders(reminders, now), [reminders, now]);
-  const items = useMemo(() => {
-    const matches = isSearching ? searchReminders(reminders, query) : reminders;
-    return buildListItems(matches, { filter, isSearching, isFinishedExpanded, now });
-  }, [reminders, query, isSearching, filter, isFinishedExpanded, now]);
+  const items = useListItems(reminders, { query, filter, isFinishedExpanded });
 
   const renderItem = useCallback(
     ({ item }) => {
@@ -40,7 +37,7 @@ export function ReminderList({ reminders, query, actions }) {
       }
       return (
         <FinishedToggle
-          total={item.total}
+          finishedCount={item.finishedCount}
           isExpanded={item.isExpanded}
           onChange={setIsFinishedExpanded}
         />
@@ -49,7 +46,8 @@ export function ReminderList({ reminders, query, actions }) {
     [actions, t],
   );
 
-  const emptyKind = query ? 'search' : filter;
+  const searchKind = filter === 'all' ? 'search' : 'filteredSearch';
+  const emptyKind = query ? searchKind : filter;
   return (
     <ScreenList
       hasAddButton
@@ -69,10 +67,10 @@ export function ReminderList({ reminders, query, actions }) {
             options={FILTERS}
             value={filter}
             getLabel={(option) => t(`reminders.list.filters.${option}`)}
-            onChange={setFilter}
+            onChange={onChangeFilter}
             className="-mb-1 pt-2"
           />
-          {!isSearching && filter === 'all' && (
+          {!isSearching && (
             <OverdueSection overdueReminders={overdueReminders} onOpen={actions.openDetail} />
           )}
         </>

@@ -35,7 +35,12 @@ export const ReminderRow = memo(function ReminderRow({ reminder, snoozeTime, act
             <ReminderRowText reminder={reminder} snoozeTime={snoozeTime} />
           </Touchable>
           {/* The key keeps a recycled row from animating its switch. */}
-          <ReminderSwitch key={reminder.id} reminder={reminder} onChange={actions.setEnabled} />
+          <ReminderSwitch
+            key={reminder.id}
+            reminder={reminder}
+            isSnoozed={snoozeTime !== null}
+            onChange={actions.setEnabled}
+          />
         </Card>
       </SwipeActions>
     </View>

@@ -18,7 +18,7 @@ export function ReminderRowText({ reminder, snoozeTime }) {
     <>
       <Typography
         weight="medium"
-        color={enabled ? 'foreground' : 'foreground-muted'}
+        color={enabled || snoozeTime ? 'foreground' : 'foreground-muted'}
         numberOfLines={2}
       >
         {isolateUserText(title)}

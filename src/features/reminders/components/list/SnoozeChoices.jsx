@@ -9,8 +9,8 @@ import { useSnackbar } from '../../../../shared/hooks/useSnackbar.js';
 import { readClock } from '../../../../shared/lib/clock.js';
 import { convertToLocalDateTime } from '../../../../shared/lib/instant.js';
 import { FADE_IN } from '../../../../shared/styles/motion.js';
-import { SNOOZE_CHOICES } from '../../lib/overdueReminders.js';
 import { describeScheduledAlert } from '../../lib/reminderLabels.js';
+import { SNOOZE_CHOICES } from '../../lib/snoozeChoices.js';
 
 export function SnoozeChoices({ reminderId }) {
   const { t } = useTranslation();

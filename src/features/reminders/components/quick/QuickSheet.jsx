@@ -8,10 +8,12 @@ import { TextField } from '../../../../shared/components/TextField.jsx';
 import { Sheet } from '../../../../shared/components/sheet/Sheet.jsx';
 import { useNow } from '../../../../shared/hooks/useNow.js';
 import { useSettings } from '../../../../shared/hooks/useSettings.js';
+import { addLocalMinutes, getMinuteNumber } from '../../../../shared/lib/localDateTime.js';
 import { ROUTES } from '../../../../shared/lib/routes.js';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation.js';
 import { useDraftSaver } from '../../hooks/useDraftSaver.js';
 import { createDraft, extractDraft, hasDraftChanged } from '../../lib/draft.js';
+import { getDisplayedOccurrence } from '../../lib/nextAlert.js';
 import {
   applyStartAt,
   applyText,
@@ -22,6 +24,15 @@ import {
 import { findNextFullHour } from '../../lib/startTimes.js';
 import { FinishedNotice } from './FinishedNotice.jsx';
 import { QuickTimeSection } from './QuickTimeSection.jsx';
+
+/**
+ * Returns the minutes from `startAt` to what the wheel shows: the next occurrence, whose time of
+ * day differs from the start's in an hourly series.
+ */
+function getWheelOffset(reminder) {
+  if (!reminder) return 0;
+  return getMinuteNumber(getDisplayedOccurrence(reminder)) - getMinuteNumber(reminder.startAt);
+}
 
 /** Adds a reminder, at `initialStartAt` if given. With `reminder`, it is quick edit. */
 export function QuickSheet({ reminder, initialStartAt, onClosed }) {
@@ -53,10 +64,14 @@ export function QuickSheet({ reminder, initialStartAt, onClosed }) {
     setErrors({});
   }
 
-  const changeStartAt = useCallback((startAt) => {
-    setForm((currentForm) => applyStartAt(currentForm, startAt));
-    setErrors({});
-  }, []);
+  const wheelOffset = getWheelOffset(reminder);
+  const changeWheelValue = useCallback(
+    (value) => {
+      setForm((currentForm) => applyStartAt(currentForm, addLocalMinutes(value, -wheelOffset)));
+      setErrors({});
+    },
+    [wheelOffset],
+  );
 
   function openEditor() {
     const params = { reminderId: reminder?.id, draftFields: draft, hasUnsavedInput: hasChanges };
@@ -90,7 +105,8 @@ export function QuickSheet({ reminder, initialStartAt, onClosed }) {
         schedule={draft}
         isParsed={form.reading !== null}
         isTimeOnly={Boolean(reminder?.repeat)}
-        onChangeStartAt={changeStartAt}
+        wheelValue={addLocalMinutes(draft.startAt, wheelOffset)}
+        onChangeWheelValue={changeWheelValue}
         onDismissReading={() => setForm(dismissReading)}
       />
       <FieldError message={otherError && t(otherError)} />

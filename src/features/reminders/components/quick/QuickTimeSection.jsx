@@ -16,15 +16,15 @@ export function QuickTimeSection({
   schedule,
   isParsed,
   isTimeOnly,
-  onChangeStartAt,
+  wheelValue,
+  onChangeWheelValue,
   onDismissReading,
 }) {
   const { t } = useTranslation();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const { startAt } = schedule;
   const summary = isTimeOnly
-    ? t('dates.dateTime', { date: describeRepeat(schedule, t), time: formatTime(startAt, t) })
-    : formatDateTime(startAt, t);
+    ? t('dates.dateTime', { date: describeRepeat(schedule, t), time: formatTime(wheelValue, t) })
+    : formatDateTime(wheelValue, t);
   const readingChip = isParsed && <ReadingChip schedule={schedule} onDismiss={onDismissReading} />;
 
   if (isKeyboardVisible) {
@@ -48,8 +48,8 @@ export function QuickTimeSection({
           {summary}
         </IconLabel>
       )}
-      <DateTimePicker value={startAt} isTimeOnly={isTimeOnly} onChange={onChangeStartAt} />
-      {!isTimeOnly && <TimePresets value={startAt} onChange={onChangeStartAt} />}
+      <DateTimePicker value={wheelValue} isTimeOnly={isTimeOnly} onChange={onChangeWheelValue} />
+      {!isTimeOnly && <TimePresets value={wheelValue} onChange={onChangeWheelValue} />}
     </>
   );
 }

@@ -125,6 +125,10 @@ export function resolveRepeating(fields, context) {
   const end = resolveRepeatEnd(fields.end, { repeat, firstDay, today });
   if (!end) return null;
   const startAt = isClamped(firstOccurrence, anchor, repeat) ? anchor : firstOccurrence;
+  // Day 31 is always a month's last day, so a counted rule needs no start in the past.
+  if (end.occurrenceLimit && startAt < firstOccurrence && getJalaliFields(anchor).day === 31) {
+    return { startAt: firstOccurrence, repeat: { ...repeat, monthDay: 'last' }, ...end };
+  }
   // The limit counts from `startAt`, so occurrences before now must not use it up.
   const pastCount = getOccurrenceNumber({ startAt, repeat }, firstOccurrence) - 1;
   const occurrenceLimit = end.occurrenceLimit && end.occurrenceLimit + pastCount;

@@ -1,3 +1,6 @@
+// Matches a column against one parameter that holds a JSON array, however long the array is.
+export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
+
 // Keeps a statement well under SQLite's limit of 32,766 parameters.
 const ROWS_PER_STATEMENT = 200;
 
