@@ -18,9 +18,14 @@ document.documentElement.style.setProperty('--font-scale', fontScale);
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
 // A browser scrolls even a clipped container to a focused input, which displaces an opening sheet.
-HTMLInputElement.prototype.focus = function focusWithoutScrolling() {
-  HTMLElement.prototype.focus.call(this, { preventScroll: true });
-};
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (target.tagName === 'DIV' && getComputedStyle(target).overflowY === 'hidden')
+      target.scrollTop = 0;
+  },
+  { capture: true },
+);
 
 // The player would otherwise download its engine.
 setWasmUrl(

@@ -10,6 +10,9 @@ import { FRIDAY, getWeekday } from '../../../shared/lib/dayNumber.js';
 import { convertDayNumberToJalali } from '../../../shared/lib/jalali.js';
 import { describeHolidays } from '../lib/describeHolidays.js';
 
+// Larger numbers would touch in a seven-column grid.
+const MAX_DAY_FONT_SCALE = 1.5;
+
 export const DayCell = memo(function DayCell({
   dayNumber,
   markerCount,
@@ -41,7 +44,11 @@ export const DayCell = memo(function DayCell({
         isSelected ? 'bg-foreground' : 'bg-transparent',
       )}
     >
-      <Typography weight="medium" color={isSelected ? 'background' : dayColor}>
+      <Typography
+        weight="medium"
+        maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+        color={isSelected ? 'background' : dayColor}
+      >
         {formatNumber(convertDayNumberToJalali(dayNumber).day, t)}
       </Typography>
       <View className="h-3 flex-row items-center gap-0.5">

@@ -11,7 +11,7 @@ export const help = {
   topics: {
     modes: {
       title: 'یادآوری سریع',
-      subtitle: 'و حالت پیشرفته',
+      subtitle: 'یک عنوان و یک زمان',
       intro: 'همان‌طور که می‌گویید، بنویسید',
     },
     repeats: {
