@@ -1,4 +1,5 @@
 import {
+  findEditEndIndex,
   insertContactChips,
   removeContactChips,
 } from '../../../src/features/contacts/lib/noteEditing.js';
@@ -53,4 +54,13 @@ test('removing a tag removes each of its chips and leaves a longer name alone', 
     note: 'با و @علی رضایی و ',
     contactTags: [longerTag],
   });
+});
+
+test.each([
+  ['an append', 'ab', 'abb', 3],
+  ['an insertion', 'a d', 'abc d', 3],
+  ['a deletion', 'abc d', 'a d', 1],
+  ['a replacement', 'a xx d', 'a y d', 3],
+])('finds the end of %s', (_, previousNote, note, expectedIndex) => {
+  expect(findEditEndIndex(previousNote, note)).toBe(expectedIndex);
 });

@@ -55,3 +55,7 @@ test("removing a chip's text removes its tag", () => {
       .contactTags,
   ).toEqual([]);
 });
+
+test('a NUL is dropped, and the text after it kept', () => {
+  expect(saveOver(undefined, buildDraft({ note: 'قبل\0 و بعد' })).note).toBe('قبل و بعد');
+});

@@ -12,14 +12,6 @@ import { removeContactChips } from '../lib/noteEditing.js';
 /** The chips sit beneath the input, because styled spans inside one move the cursor on iOS. */
 export function NoteEditor({ note, contactTags, onChange, onCursorChange, onAddContact }) {
   const { t } = useTranslation();
-
-  function removeTag(tag) {
-    const changes = removeContactChips({ note, contactTags }, tag);
-    onChange(changes);
-    // The input reports no selection change, and the old index may now be inside a word.
-    onCursorChange(changes.note.length);
-  }
-
   return (
     <Card className="px-4 pb-2">
       <Input
@@ -40,7 +32,7 @@ export function NoteEditor({ note, contactTags, onChange, onCursorChange, onAddC
             text={isolateUserText(tag.displayName)}
             label={t('contacts.remove', { name: tag.displayName })}
             trailingIcon={X}
-            onPress={() => removeTag(tag)}
+            onPress={() => onChange(removeContactChips({ note, contactTags }, tag))}
           />
         ))}
         <Chip icon={AtSign} text={t('contacts.add')} onPress={onAddContact} />

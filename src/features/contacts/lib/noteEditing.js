@@ -1,4 +1,3 @@
-// Each function takes and returns `{ note, contactTags }`.
 import { convertToPersianDigits } from '../../../shared/lib/digits.js';
 import { listMentionedTags, splitNote } from './noteChips.js';
 
@@ -52,4 +51,21 @@ export function removeContactChips({ note, contactTags }, removedTag) {
     note: remainingTexts.join(''),
     contactTags: contactTags.filter((tag) => tag !== removedTag),
   };
+}
+
+/** Returns the index in `note` just after the part that differs from `previousNote`. */
+export function findEditEndIndex(previousNote, note) {
+  const maxLength = Math.min(previousNote.length, note.length);
+  let prefixLength = 0;
+  while (prefixLength < maxLength && previousNote[prefixLength] === note[prefixLength]) {
+    prefixLength += 1;
+  }
+  let suffixLength = 0;
+  while (
+    prefixLength + suffixLength < maxLength &&
+    previousNote.at(-1 - suffixLength) === note.at(-1 - suffixLength)
+  ) {
+    suffixLength += 1;
+  }
+  return note.length - suffixLength;
 }

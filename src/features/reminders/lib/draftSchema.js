@@ -18,6 +18,12 @@ function checkMaxCharacters(maxLength, message) {
 
 const requiredString = v.pipe(v.string(), v.nonEmpty());
 
+// SQLite's text interfaces can cut a string at its first NUL.
+const userText = v.pipe(
+  v.string(),
+  v.transform((text) => text.replaceAll('\0', '')),
+);
+
 const contactTagSchema = v.object({
   id: requiredString,
   deviceContactId: requiredString,
@@ -34,7 +40,7 @@ export const advanceOffsetSchema = createIntegerSchema(
 
 export const draftSchema = v.object({
   title: v.pipe(
-    v.string(),
+    userText,
     v.trim(),
     v.check((title) => !isBlank(title), 'reminders.errors.titleBlank'),
     checkMaxCharacters(MAX_TITLE_LENGTH, 'reminders.errors.titleTooLong'),
@@ -46,6 +52,6 @@ export const draftSchema = v.object({
     v.transform((offsets) => [...new Set(offsets)].sort(compareNumbers)),
   ),
   melodyId: requiredString,
-  note: v.pipe(v.string(), checkMaxCharacters(MAX_NOTE_LENGTH, 'reminders.errors.noteTooLong')),
+  note: v.pipe(userText, checkMaxCharacters(MAX_NOTE_LENGTH, 'reminders.errors.noteTooLong')),
   contactTags: v.array(contactTagSchema),
 });

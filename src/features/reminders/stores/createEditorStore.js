@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { insertContactChips } from '../../contacts/lib/noteEditing.js';
+import { findEditEndIndex, insertContactChips } from '../../contacts/lib/noteEditing.js';
 import { hasDraftChanged } from '../lib/draft.js';
 import { findFieldErrors } from '../lib/validateDraft.js';
 
@@ -25,6 +25,10 @@ export function createEditorStore({ savedReminder, initialDraft, hasUnsavedInput
 
     updateDraft(changes) {
       const draft = { ...get().draft, ...changes };
+      // An input reports no selection change for a chip, nor for every typed character.
+      if (draft.note !== get().draft.note) {
+        set({ noteCursorIndex: findEditEndIndex(get().draft.note, draft.note) });
+      }
       const errors = findFieldErrors(draft);
       // A title that the user has not reached yet is not an error until Save.
       if (draft.title === '' && !get().errors.title) delete errors.title;
@@ -47,9 +51,7 @@ export function createEditorStore({ savedReminder, initialDraft, hasUnsavedInput
 
     tagContacts(contacts) {
       const { draft, noteCursorIndex: cursorIndex, updateDraft } = get();
-      const changes = insertContactChips(draft, { contacts, cursorIndex, generateId });
-      updateDraft(changes);
-      set({ noteCursorIndex: cursorIndex + changes.note.length - draft.note.length });
+      updateDraft(insertContactChips(draft, { contacts, cursorIndex, generateId }));
     },
   }));
 }
