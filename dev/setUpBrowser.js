@@ -21,8 +21,9 @@ TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 document.addEventListener(
   'scroll',
   ({ target }) => {
-    if (target.tagName === 'DIV' && getComputedStyle(target).overflowY === 'hidden')
+    if (target.tagName === 'DIV' && getComputedStyle(target).overflowY === 'hidden') {
       target.scrollTop = 0;
+    }
   },
   { capture: true },
 );

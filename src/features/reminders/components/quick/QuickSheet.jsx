@@ -8,12 +8,11 @@ import { TextField } from '../../../../shared/components/TextField.jsx';
 import { Sheet } from '../../../../shared/components/sheet/Sheet.jsx';
 import { useNow } from '../../../../shared/hooks/useNow.js';
 import { useSettings } from '../../../../shared/hooks/useSettings.js';
-import { addLocalMinutes, getMinuteNumber } from '../../../../shared/lib/localDateTime.js';
 import { ROUTES } from '../../../../shared/lib/routes.js';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation.js';
 import { useDraftSaver } from '../../hooks/useDraftSaver.js';
 import { createDraft, extractDraft, hasDraftChanged } from '../../lib/draft.js';
-import { getDisplayedOccurrence } from '../../lib/nextAlert.js';
+import { convertStartToWheelValue, convertWheelValueToStart } from '../../lib/quickEditWheel.js';
 import {
   applyStartAt,
   applyText,
@@ -24,15 +23,6 @@ import {
 import { findNextFullHour } from '../../lib/startTimes.js';
 import { FinishedNotice } from './FinishedNotice.jsx';
 import { QuickTimeSection } from './QuickTimeSection.jsx';
-
-/**
- * Returns the minutes from `startAt` to what the wheel shows: the next occurrence, whose time of
- * day differs from the start's in an hourly series.
- */
-function getWheelOffset(reminder) {
-  if (!reminder) return 0;
-  return getMinuteNumber(getDisplayedOccurrence(reminder)) - getMinuteNumber(reminder.startAt);
-}
 
 /** Adds a reminder, at `initialStartAt` if given. With `reminder`, it is quick edit. */
 export function QuickSheet({ reminder, initialStartAt, onClosed }) {
@@ -64,13 +54,14 @@ export function QuickSheet({ reminder, initialStartAt, onClosed }) {
     setErrors({});
   }
 
-  const wheelOffset = getWheelOffset(reminder);
   const changeWheelValue = useCallback(
     (value) => {
-      setForm((currentForm) => applyStartAt(currentForm, addLocalMinutes(value, -wheelOffset)));
+      setForm((currentForm) =>
+        applyStartAt(currentForm, convertWheelValueToStart(value, reminder)),
+      );
       setErrors({});
     },
-    [wheelOffset],
+    [reminder],
   );
 
   function openEditor() {
@@ -105,7 +96,7 @@ export function QuickSheet({ reminder, initialStartAt, onClosed }) {
         schedule={draft}
         isParsed={form.reading !== null}
         isTimeOnly={Boolean(reminder?.repeat)}
-        wheelValue={addLocalMinutes(draft.startAt, wheelOffset)}
+        wheelValue={convertStartToWheelValue(draft.startAt, reminder)}
         onChangeWheelValue={changeWheelValue}
         onDismissReading={() => setForm(dismissReading)}
       />
