@@ -62,5 +62,7 @@ module.exports = {
   globalSetup: '<rootDir>/test/support/compileNativeStyles.js',
   // A file's first render compiles React Native's lazily loaded modules.
   testTimeout: 180_000,
+  // Each rendered test file leaves about 100 MB on its worker's heap.
+  workerIdleMemoryLimit: '800MB',
   projects: [logicProject, createPlatformProject('ios'), createPlatformProject('android')],
 };

@@ -13,11 +13,12 @@ export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1440;
 
 const LOCAL_DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d$/;
+const MAX_CACHED_DATE_COUNT = 4096;
 const ZERO_CHAR_CODE = '0'.charCodeAt(0);
 
-// Formatting is most of the cost of an occurrence, so these parts are formatted once: `-MM` or
-// `-DD` by value, and `THH:mm` by minute of the day.
-const DATE_FIELD_TEXTS = createRange(0, 31).map((value) => `-${padTwoDigits(value)}`);
+// Formatting is most of the cost of an occurrence, and reminders share their days and times, so
+// each `YYYY-MM-DD` and each `THH:mm` is formatted once.
+const dateTextByDayNumber = new Map();
 const MINUTE_TEXTS = createRange(0, 59).map(padTwoDigits);
 const TIME_TEXTS = createRange(0, 23)
   .map(padTwoDigits)
@@ -48,11 +49,19 @@ export function getMinuteNumber(localDateTime) {
   return buildMinuteNumber(getDayNumber(localDateTime), getTimeOfDay(localDateTime));
 }
 
+function cacheDateText(dayNumber) {
+  const { year, month, day } = convertDayNumberToGregorian(dayNumber);
+  const dateText = `${year}-${padTwoDigits(month)}-${padTwoDigits(day)}`;
+  if (dateTextByDayNumber.size >= MAX_CACHED_DATE_COUNT) dateTextByDayNumber.clear();
+  dateTextByDayNumber.set(dayNumber, dateText);
+  return dateText;
+}
+
 export function convertMinuteNumberToDateTime(minuteNumber) {
   const dayNumber = Math.floor(minuteNumber / MINUTES_PER_DAY);
   const minuteOfDay = minuteNumber - dayNumber * MINUTES_PER_DAY;
-  const { year, month, day } = convertDayNumberToGregorian(dayNumber);
-  return `${year}${DATE_FIELD_TEXTS[month]}${DATE_FIELD_TEXTS[day]}${TIME_TEXTS[minuteOfDay]}`;
+  const dateText = dateTextByDayNumber.get(dayNumber) ?? cacheDateText(dayNumber);
+  return dateText + TIME_TEXTS[minuteOfDay];
 }
 
 export function buildLocalDateTime(dayNumber, timeOfDay) {
