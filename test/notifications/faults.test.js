@@ -1,5 +1,6 @@
 import { extractDraft } from '../../src/features/reminders/lib/draft.js';
-import { createTestDevice, DAILY } from './support/createTestDevice.js';
+import { DAILY } from '../support/builders.js';
+import { createTestDevice } from './support/createTestDevice.js';
 import { injectFaults, SCHEDULER_METHODS } from './support/injectFaults.js';
 
 const DATABASE_METHODS = ['execAsync', 'runAsync', 'getAllAsync'];

@@ -1,4 +1,5 @@
-import { createTestDevice, DAILY } from './support/createTestDevice.js';
+import { DAILY } from '../support/builders.js';
+import { createTestDevice } from './support/createTestDevice.js';
 
 const GRANTED = { isGranted: true, canAskAgain: true };
 const BLOCKED = { isGranted: false, canAskAgain: false };

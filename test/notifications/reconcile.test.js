@@ -1,8 +1,8 @@
 import { selectAllAlertRows } from '../../src/shared/database/alertRepository.js';
 import { createRange } from '../../src/shared/lib/collections.js';
 import { addLocalMinutes, MINUTES_PER_DAY } from '../../src/shared/lib/localDateTime.js';
-import { buildReminder, NOW, NOW_INSTANT } from '../support/builders.js';
-import { createTestDevice, DAILY } from './support/createTestDevice.js';
+import { buildReminder, NOW, NOW_INSTANT, DAILY } from '../support/builders.js';
+import { createTestDevice } from './support/createTestDevice.js';
 
 const REFILL_NOTICE = 'برای ادامهٔ یادآوری‌ها، یادانه را باز کنید';
 

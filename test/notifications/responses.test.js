@@ -1,6 +1,7 @@
 import { createRange } from '../../src/shared/lib/collections.js';
 import { convertToInstant } from '../../src/shared/lib/instant.js';
-import { createTestDevice, DAILY } from './support/createTestDevice.js';
+import { DAILY } from '../support/builders.js';
+import { createTestDevice } from './support/createTestDevice.js';
 
 describe.each(['android', 'ios'])('on %s', (platform) => {
   let device;

@@ -1,5 +1,5 @@
-import { serializeJalaliDateTime } from '../support/builders.js';
-import { createTestDevice, DAILY } from './support/createTestDevice.js';
+import { serializeJalaliDateTime, DAILY } from '../support/builders.js';
+import { createTestDevice } from './support/createTestDevice.js';
 
 let device;
 

@@ -1,5 +1,5 @@
-import { NOW } from '../support/builders.js';
-import { createTestDevice, DAILY } from './support/createTestDevice.js';
+import { NOW, DAILY } from '../support/builders.js';
+import { createTestDevice } from './support/createTestDevice.js';
 import { injectFaults } from './support/injectFaults.js';
 
 const HOURLY = { kind: 'hourly', interval: 1 };

@@ -1,6 +1,7 @@
 import { Contact, ContactField, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
 import { groupBy } from '../../shared/lib/collections.js';
-import { foldText, isBlank, removeInvisibleCharacters } from '../../shared/lib/text.js';
+import { foldSearchText } from '../../shared/lib/search.js';
+import { isBlank, removeInvisibleCharacters } from '../../shared/lib/text.js';
 
 const CONTACT_FIELDS = [
   ContactField.FULL_NAME,
@@ -8,7 +9,6 @@ const CONTACT_FIELDS = [
   ContactField.PHONES,
   ContactField.EMAILS,
 ];
-const PHONE_SEPARATORS = /[-().]/g;
 
 // iOS reports limited access with `status: 'granted'`.
 function convertPermission({ status, canAskAgain, accessPrivileges }) {
@@ -31,7 +31,7 @@ function listUniqueValues(values, getKey) {
 function convertContact(details) {
   const phones = listUniqueValues(
     (details.phones ?? []).map(({ number }) => number),
-    (number) => foldText(number).replace(PHONE_SEPARATORS, ''),
+    foldSearchText,
   );
   const emails = listUniqueValues(
     (details.emails ?? []).map(({ address }) => address),

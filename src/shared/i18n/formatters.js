@@ -52,6 +52,12 @@ export function formatRelativeDay(dayNumber, todayNumber, t) {
   return relativeDayKey ? t(relativeDayKey) : formatNearbyDay(dayNumber, todayNumber, t);
 }
 
+/** «۳ روز پیش», «دیروز», «امروز», «فردا» or «۱۲ روز دیگر», for a count of days from today. */
+export function formatDayOffset(dayOffset, t) {
+  const countKey = dayOffset < 0 ? 'dates.daysAgo' : 'dates.fromNow.days';
+  return t(RELATIVE_DAY_KEYS[dayOffset] ?? countKey, { amount: Math.abs(dayOffset) });
+}
+
 export function formatTimeOfDay({ hour, minute }, t) {
   return formatNumber(`${padTwoDigits(hour)}:${padTwoDigits(minute)}`, t);
 }

@@ -95,6 +95,11 @@ export function addJalaliMonths({ year, month }, monthCount) {
   };
 }
 
+/** Returns the date `monthCount` months from `date`, with its day clamped to that month. */
+export function addMonthsToJalaliDate(date, monthCount) {
+  return clampJalaliDay({ ...date, ...addJalaliMonths(date, monthCount) });
+}
+
 /** Parses the stored form `YYYY/MM/DD`. */
 export function parseJalaliDate(text) {
   const [year, month, day] = text.split('/').map(Number);

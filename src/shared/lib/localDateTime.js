@@ -4,6 +4,7 @@ import { createRange } from './collections.js';
 import {
   convertDayNumberToGregorian,
   convertGregorianToDayNumber,
+  DAYS_PER_WEEK,
   getWeekday,
 } from './dayNumber.js';
 import { padTwoDigits } from './digits.js';
@@ -11,6 +12,7 @@ import { convertDayNumberToJalali, convertJalaliToDayNumber } from './jalali.js'
 
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1440;
+export const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
 
 const LOCAL_DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d$/;
 const MAX_CACHED_DATE_COUNT = 4096;

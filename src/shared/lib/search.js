@@ -3,7 +3,7 @@ import { foldText } from './text.js';
 // Separators that people write inside phone numbers.
 const NUMBER_SEPARATORS = /[-().]/g;
 
-function foldSearchText(text) {
+export function foldSearchText(text) {
   return foldText(text).replace(NUMBER_SEPARATORS, '');
 }
 
@@ -31,10 +31,4 @@ export function filterByQuery(items, query, getSearchKey) {
     .split(/\s+/)
     .map(foldSearchText)
     .reduce((matches, term) => matches.filter((item) => getSearchKey(item).includes(term)), items);
-}
-
-/** Returns `searchItems(items, query)` over the texts that `listTexts(item)` returns. */
-export function createSearch(listTexts) {
-  const getSearchKey = createSearchKeyGetter(listTexts);
-  return (items, query) => filterByQuery(items, query, getSearchKey);
 }

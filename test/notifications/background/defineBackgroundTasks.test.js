@@ -3,8 +3,8 @@ import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { defineBackgroundTasks } from '../../../src/notifications/background/defineBackgroundTasks.js';
-import { buildDraft } from '../../support/builders.js';
-import { createTestDevice, DAILY } from '../support/createTestDevice.js';
+import { buildDraft, DAILY } from '../../support/builders.js';
+import { createTestDevice } from '../support/createTestDevice.js';
 import { injectFaults } from '../support/injectFaults.js';
 import { ALERT, buildNativeRequest, buildNativeResponse } from '../support/nativeObjects.js';
 

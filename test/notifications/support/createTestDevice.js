@@ -4,10 +4,8 @@ import { extractDraft } from '../../../src/features/reminders/lib/draft.js';
 import { findOverdueAlert } from '../../../src/notifications/lib/acknowledgement.js';
 import { readClock } from '../../../src/shared/lib/clock.js';
 import { convertToInstant, convertToLocalDateTime } from '../../../src/shared/lib/instant.js';
-import { buildDraft } from '../../support/builders.js';
+import { buildDraft, DAILY } from '../../support/builders.js';
 import { createTestServices } from '../../support/createTestServices.js';
-
-export const DAILY = { kind: 'daily', interval: 1 };
 
 /**
  * Runs the real stores, SQLite and alert manager on a fake OS, with the app started. The database

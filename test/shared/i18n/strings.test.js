@@ -1,6 +1,6 @@
 import { array, assert, constantFrom, property } from 'fast-check';
 import { strings } from '../../../src/shared/i18n/fa/index.js';
-import { formatDateTime } from '../../../src/shared/i18n/formatters.js';
+import { formatDateTime, formatDayOffset } from '../../../src/shared/i18n/formatters.js';
 import { getTranslator } from '../../../src/shared/i18n/i18n.js';
 import { NOW } from '../../support/builders.js';
 
@@ -23,6 +23,16 @@ test.each([
   ['latin', 'جمعه 18 دی 1405، ساعت 14:20'],
 ])('formats a date in the digit style %s', (digitStyle, expected) => {
   expect(formatDateTime(NOW, getTranslator(digitStyle))).toBe(expected);
+});
+
+test.each([
+  [-3, '۳ روز پیش'],
+  [-1, 'دیروز'],
+  [0, 'امروز'],
+  [1, 'فردا'],
+  [12, '۱۲ روز دیگر'],
+])('formats a day offset of %i', (dayOffset, expected) => {
+  expect(formatDayOffset(dayOffset, getTranslator('fa'))).toBe(expected);
 });
 
 test('interpolated user text stays as typed', () => {

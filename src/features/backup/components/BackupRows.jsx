@@ -5,13 +5,13 @@ import { PressableRow } from '../../../shared/components/PressableRow.jsx';
 import { RowGroup } from '../../../shared/components/RowGroup.jsx';
 import { useNow } from '../../../shared/hooks/useNow.js';
 import { useSettings } from '../../../shared/hooks/useSettings.js';
+import { formatDayOffset } from '../../../shared/i18n/formatters.js';
 import { convertToLocalDateTime } from '../../../shared/lib/instant.js';
 import { getDayNumber } from '../../../shared/lib/localDateTime.js';
 
 function describeBackupAge(lastBackupAt, now, t) {
-  const amount = getDayNumber(now) - getDayNumber(convertToLocalDateTime(lastBackupAt));
-  if (amount > 1) return t('backup.daysAgo', { amount });
-  return t(amount === 1 ? 'dates.yesterday' : 'dates.today');
+  const dayOffset = getDayNumber(convertToLocalDateTime(lastBackupAt)) - getDayNumber(now);
+  return formatDayOffset(Math.min(0, dayOffset), t);
 }
 
 export function BackupRows({ flow }) {

@@ -1,4 +1,4 @@
-import { createSearch } from '../../../shared/lib/search.js';
+import { createSearchKeyGetter, filterByQuery } from '../../../shared/lib/search.js';
 import { normalizePhoneNumber } from './contactUrls.js';
 
 const IRAN_NUMBER_PREFIX = /^(\+98|0098|0)/;
@@ -9,8 +9,12 @@ function listNumberForms(phone) {
   return [number.replace(IRAN_NUMBER_PREFIX, '0'), number.replace(IRAN_NUMBER_PREFIX, '+98')];
 }
 
-export const searchContacts = createSearch(({ name, phones, emails }) => [
+const getSearchKey = createSearchKeyGetter(({ name, phones, emails }) => [
   name,
   ...phones.flatMap(listNumberForms),
   ...emails,
 ]);
+
+export function searchContacts(contacts, query) {
+  return filterByQuery(contacts, query, getSearchKey);
+}

@@ -1,9 +1,5 @@
 import { DAYS_PER_WEEK } from '../../../shared/lib/dayNumber.js';
-import {
-  addJalaliMonths,
-  clampJalaliDay,
-  serializeJalaliDate,
-} from '../../../shared/lib/jalali.js';
+import { addMonthsToJalaliDate, serializeJalaliDate } from '../../../shared/lib/jalali.js';
 import { getJalaliFields } from '../../../shared/lib/localDateTime.js';
 import { ORDINALS } from './scheduleSchema.js';
 
@@ -37,7 +33,7 @@ export function getEndKind({ endDate, occurrenceLimit }) {
 /** Returns `{ endDate, occurrenceLimit }` for a newly chosen `endKind`; a date is a month ahead. */
 export function createScheduleEnd(endKind, { startAt, now }) {
   const fromDate = getJalaliFields(startAt > now ? startAt : now);
-  const endDate = clampJalaliDay({ ...addJalaliMonths(fromDate, 1), day: fromDate.day });
+  const endDate = addMonthsToJalaliDate(fromDate, 1);
   return {
     endDate: endKind === 'date' ? serializeJalaliDate(endDate) : null,
     occurrenceLimit: endKind === 'count' ? DEFAULT_OCCURRENCE_LIMIT : null,

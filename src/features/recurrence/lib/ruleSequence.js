@@ -11,9 +11,11 @@ import {
   getJalaliMonthLength,
   MONTHS_PER_YEAR,
 } from '../../../shared/lib/jalali.js';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../shared/lib/localDateTime.js';
-
-const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
+import {
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  MINUTES_PER_WEEK,
+} from '../../../shared/lib/localDateTime.js';
 
 function createFixedStepSequence(startMinute, stepMinutes) {
   return {

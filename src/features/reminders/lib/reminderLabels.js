@@ -1,4 +1,5 @@
 import {
+  formatDayOffset,
   formatDuration,
   formatList,
   formatRelativeDay,
@@ -18,9 +19,7 @@ import {
 
 /** «امروز», «فردا» or «۱۲ روز دیگر», for a local date-time that is not before `now`. */
 export function describeDaysUntil(localDateTime, now, t) {
-  const amount = getDayNumber(localDateTime) - getDayNumber(now);
-  if (amount > 1) return t('dates.fromNow.days', { amount });
-  return t(amount === 1 ? 'dates.tomorrow' : 'dates.today');
+  return formatDayOffset(Math.max(0, getDayNumber(localDateTime) - getDayNumber(now)), t);
 }
 
 /** «۴۰ دقیقهٔ دیگر», «فردا ۱۲:۳۰» or «۱۲ روز دیگر». */

@@ -33,6 +33,7 @@ export const dates = {
     hours: '{{amount, digits}} ساعت',
     days: '{{amount, digits}} روز',
   },
+  daysAgo: '{{amount, digits}} روز پیش',
   fromNow: {
     minutes: '{{amount, digits}} دقیقهٔ دیگر',
     days: '{{amount, digits}} روز دیگر',

@@ -12,7 +12,7 @@ import { formatDay, formatTime, joinClauses } from '../../../../shared/i18n/form
 import { getDayNumber } from '../../../../shared/lib/localDateTime.js';
 import { describeOccurrenceNumber } from '../../../recurrence/lib/scheduleSummary.js';
 import { useOccurrenceSkipping } from '../../hooks/useOccurrenceSkipping.js';
-import { findPendingSnooze, getDisplayedOccurrence } from '../../lib/nextAlert.js';
+import { getDisplayedOccurrence } from '../../lib/nextAlert.js';
 import { describeDaysUntil } from '../../lib/reminderLabels.js';
 import { SnoozeLabel } from '../SnoozeLabel.jsx';
 
@@ -23,14 +23,13 @@ const APPEARANCE_BY_STATUS = {
 };
 
 /** The next occurrence, or the final one of a finished reminder, with what can be done to it. */
-export function OccurrenceCard({ reminder, onChangeTime }) {
+export function OccurrenceCard({ reminder, snoozeTime, onChangeTime }) {
   const { t } = useTranslation();
   const now = useNow();
   const isLargeText = useIsLargeText();
   const { skipOccurrence } = useOccurrenceSkipping(reminder.id);
   const { variant, timeColor, pose } = APPEARANCE_BY_STATUS[reminder.status];
   const occurrence = getDisplayedOccurrence(reminder);
-  const snoozeTime = findPendingSnooze(reminder, now);
   const captionClauses = reminder.enabled
     ? [
         describeOccurrenceNumber(reminder, occurrence, t) ?? t('reminders.detail.next'),

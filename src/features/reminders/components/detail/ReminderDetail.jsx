@@ -26,7 +26,7 @@ export function ReminderDetail({ reminder }) {
   const [editedReminder, setEditedReminder] = useState(null);
   const [pressedTag, setPressedTag] = useState(null);
   const actions = useReminderActions(setEditedReminder);
-  const isSnoozed = findPendingSnooze(reminder, useNow()) !== null;
+  const snoozeTime = findPendingSnooze(reminder, useNow());
   const { title, note, contactTags, repeat, nextFireAt } = reminder;
 
   function renderSheet() {
@@ -47,11 +47,15 @@ export function ReminderDetail({ reminder }) {
             </Typography>
             <ReminderSwitch
               reminder={reminder}
-              isSnoozed={isSnoozed}
+              isSnoozed={snoozeTime !== null}
               onChange={actions.setEnabled}
             />
           </View>
-          <OccurrenceCard reminder={reminder} onChangeTime={() => setEditedReminder(reminder)} />
+          <OccurrenceCard
+            reminder={reminder}
+            snoozeTime={snoozeTime}
+            onChangeTime={() => setEditedReminder(reminder)}
+          />
           {!isBlank(note) && (
             <NoteCard note={note} contactTags={contactTags} onPressTag={setPressedTag} />
           )}

@@ -1,16 +1,18 @@
-import { DAYS_PER_WEEK } from '../../../../../shared/lib/dayNumber.js';
 import { MONTHS_PER_YEAR } from '../../../../../shared/lib/jalali.js';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../../../shared/lib/localDateTime.js';
+import {
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  MINUTES_PER_WEEK,
+} from '../../../../../shared/lib/localDateTime.js';
 import { TokenCursor } from '../TokenCursor.js';
 import { UNSUPPORTED } from '../fields.js';
 import { matchAddedHalf, matchAmount } from './numbers.js';
 
-const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
 const MINUTES_PER_NOMINAL_MONTH = 30 * MINUTES_PER_DAY;
 const UNIT_DURATIONS = {
   minute: { months: 0, minutes: 1 },
   quarterHour: { months: 0, minutes: MINUTES_PER_HOUR / 4 },
-  hour: { months: 0, minutes: MINUTES_PER_HOUR },
+  hour: { months: 0, minutes: MINUTES_PER_HOUR, MINUTES_PER_WEEK },
   day: { months: 0, minutes: MINUTES_PER_DAY },
   week: { months: 0, minutes: MINUTES_PER_WEEK },
   month: { months: 1, minutes: 0 },

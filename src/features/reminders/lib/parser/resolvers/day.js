@@ -9,7 +9,7 @@ import {
 } from '../../../../../shared/lib/dayNumber.js';
 import {
   addJalaliMonths,
-  clampJalaliDay,
+  addMonthsToJalaliDate,
   convertDayNumberToJalali,
   convertJalaliToDayNumber,
   isValidJalaliDate,
@@ -41,9 +41,7 @@ const SEARCH_OFFSETS = createRange(0, 8);
 /** Adds Jalali months to a day number, clamping the day of the month. */
 export function addMonthsToDay(dayNumber, monthCount) {
   const date = convertDayNumberToJalali(dayNumber);
-  return convertJalaliToDayNumber(
-    clampJalaliDay({ ...date, ...addJalaliMonths(date, monthCount) }),
-  );
+  return convertJalaliToDayNumber(addMonthsToJalaliDate(date, monthCount));
 }
 
 function findNthWeekday(firstDayOfMonth, { ordinal, weekdays }) {
